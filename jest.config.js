@@ -1,0 +1,37 @@
+// These packages ship ES modules or untranspiled source, so Babel must transform them.
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@lobehub',
+  '@shopify/flash-list',
+  'mobx',
+  'react-error-boundary',
+]
+const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`]
+
+const createPlatformProject = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/{acceptance,app/components,app/screens,app/services}/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
+  transformIgnorePatterns,
+})
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/{domain,server,dev,plugins,app/api,app/store,app/messages}/**/*.test.js'],
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+}
