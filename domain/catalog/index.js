@@ -1,0 +1,3 @@
+import { STAPLES } from './staples.js'
+
+export const CATALOG_SECTIONS = [STAPLES]
