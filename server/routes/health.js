@@ -1,0 +1,3 @@
+export async function registerHealthRoute(server) {
+  server.get('/health', { logLevel: 'silent' }, async () => ({ status: 'ok' }))
+}
