@@ -2,11 +2,9 @@ import { formatKitchenFraction, restoreThirds } from './fractions.js'
 import { parseIngredientLine } from './ingredientParser.js'
 import { formatLocaleNumber, formatUnambiguousNumber, roundToTwoFigures } from './numberFormats.js'
 import { convertAmount } from './unitConversion.js'
-import { findUnit, formatUnit, isPortionUnit, normalizeUnit } from './units.js'
+import { findUnit, formatUnit, isMetricUnit, isPortionUnit, normalizeUnit } from './units.js'
 
 const TO_TASTE = 'to taste'
-
-const isMetricUnit = unit => findUnit(unit)?.system === 'metric'
 
 function roundScaledValue(value, unit) {
   const isMeasuredInFractions = !isMetricUnit(unit) && findUnit(unit)?.kind !== 'mass'

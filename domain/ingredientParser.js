@@ -8,13 +8,15 @@ import { isPortionUnit } from './units.js'
 const MAX_PARSED_LINE_LENGTH = 1000
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060]/g
+const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g
 const LIST_MARKER = /^(?:[-–—*+•◦▪‣⁃·●○■□▢☐☑✓✔] ?)?(?:\[[ x]?\] |\d{1,2}[.)] )?/
 const ROLE_LABEL = /^(optional|garnish|toppings?|filling|sauce|dressing|marinade|(?:for|to) [a-z ]+): /i
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const TO_TASTE = /^to taste\.?$/i
 const PRODUCT_UNITS = ['can', 'tin', 'jar']
 
-const cleanLine = line => line.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim()
+const cleanLine = line =>
+  line.replace(INVISIBLE_CHARACTERS, '').replace(MARKDOWN_BOLD, '$1').replace(/\s+/g, ' ').trim()
 
 /** Completes `amount` with the name and notes in its unread text. */
 function parseDescription(amount) {

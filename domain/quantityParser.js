@@ -1,5 +1,5 @@
 import { expandFractionGlyph, formatKitchenFraction, FRACTION_GLYPHS } from './fractions.js'
-import { findUnit } from './units.js'
+import { isMetricUnit } from './units.js'
 
 // Within these bounds, JavaScript prints a number without an exponent.
 const MIN_QUANTITY = 1e-6
@@ -80,7 +80,7 @@ export function parseQuantity(text) {
 }
 
 function formatInputNumber(value, unit) {
-  const fraction = findUnit(unit)?.system === 'metric' ? null : formatKitchenFraction(value)
+  const fraction = isMetricUnit(unit) ? null : formatKitchenFraction(value)
   const isLossless = fraction !== null && readNumber(fraction).value === value
   return isLossless ? expandFractionGlyph(fraction) : String(value)
 }

@@ -69,6 +69,10 @@ export function normalizeUnit(text) {
   return findUnit(text)?.name ?? text.trim()
 }
 
+export function isMetricUnit(unit) {
+  return findUnit(unit)?.system === 'metric'
+}
+
 /** Returns whether `unit` is an amount without a number, as "pinch" and "bunch" are and "g" is not. */
 export function isPortionUnit(unit) {
   const kind = findUnit(unit)?.kind

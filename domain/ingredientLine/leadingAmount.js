@@ -2,6 +2,7 @@
 import { findUnit, isPortionUnit } from '../units.js'
 import { getConsumedText, isFoodName, readMeasure, readModifiedUnit, readSpelledQuantity } from './amountTokens.js'
 import { readParenthetical } from './parentheses.js'
+import { UNIT_MODIFIERS } from './vocabulary.js'
 
 const MAX_EQUIVALENT_COUNT = 4
 const OUNCES_PER_POUND = 16
@@ -10,7 +11,7 @@ const QUALIFIER = /^(?:~|(?:about|approx\.?|approximately|around|roughly|at leas
 const FULLNESS = /^(?:an? )?(?:scant|generous|heaping|heaped|good|rounded) /i
 const FOOD_PART = /^((?:[a-z]+,? ){0,4}(?:juice|zest|rind|peel|seeds|leaves|yolks?|whites?)) (?:of |from )?/i
 const ARTICLE = /^an? /i
-const INDEFINITE_QUANTITY = /^(?:an? )?(?:few|couple|little|bit|lot|several|some)(?: of)? /i
+const INDEFINITE_QUANTITY = /^(?:(?:a )?(?:few|couple)|a (?:little(?! gem)|bit|lot)|several|some)(?: of)? /i
 const MULTIPLICATION_SIGN = /^(?:× ?|x(?: |(?=\d)))/i
 const EQUIVALENT_SEPARATOR = /^[/|] ?/
 const ADJUSTMENT = /^(?:,? ?(?:plus|minus|and|or|to) |[+–-] ?)/i
@@ -68,13 +69,21 @@ function readArticle(amount) {
 
   const rest = amount.rest.replace(ARTICLE, '')
   const unit = readModifiedUnit(rest)?.unit
-  if (!unit && / of /.test(rest)) return amount
+  if (!unit && !readMeasure(rest) && rest.includes(' of ')) return amount
   return { ...amount, quantity: unit?.kind === 'approximate' ? null : 1, rest }
 }
 
 function readMultiplicationSign(amount) {
   if (amount.quantity === null || !MULTIPLICATION_SIGN.test(amount.rest)) return amount
   return { ...amount, hasConnector: true, rest: amount.rest.replace(MULTIPLICATION_SIGN, '') }
+}
+
+/** "1 large (28 oz) can", "4 small 6 oz steaks" */
+function readSizeWord(amount) {
+  const [word] = amount.rest.split(' ', 1)
+  const rest = amount.rest.slice(word.length).trim()
+  const precedesItemSize = UNIT_MODIFIERS.has(word) && (readParenthetical(rest) ?? readMeasure(rest))
+  return amount.quantity !== null && precedesItemSize ? addNote(amount, word, rest) : amount
 }
 
 /** "1 (14 ounce) can", "2 400g tins", "2cm/1in piece" */
@@ -159,9 +168,11 @@ const STEPS = [
   readCount,
   readArticle,
   readMultiplicationSign,
+  readSizeWord,
   readItemSize,
   readMainUnit,
   readOunces,
+  readEquivalents,
   readAdjustment,
   readEquivalents,
   readContainer,
