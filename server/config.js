@@ -30,11 +30,7 @@ const environmentSchema = z.object({
   MODEL_NAME: z.string(),
   MODEL_VISION_NAME: z.string().optional(),
   MODEL_STRUCTURED_OUTPUT: z.stringbool('must be true or false').default(true),
-  RECIPES_PER_MODEL_CALL: z.coerce
-    .string()
-    .pipe(z.enum(['1', '2', '4', '8'], 'must be 1, 2, 4 or 8'))
-    .transform(Number)
-    .default(1),
+  RECIPES_PER_MODEL_CALL: z.enum(['1', '2', '4', '8'], 'must be 1, 2, 4 or 8').transform(Number).default(1),
   MAX_MODEL_CALLS_PER_DAY: createCountSchema(DECK_SIZE).default(4000),
   PRODUCT_API_URL: httpUrlSchema.default('https://world.openfoodfacts.org'),
   PRODUCT_LOOKUPS_PER_MINUTE: createCountSchema(1).default(14),

@@ -20,11 +20,13 @@ const SASS_GUIDANCE = {
 
 const MEASUREMENT_GUIDANCE = {
   metric: {
-    units: 'g, ml, tsp and tbsp, with °C and cm',
+    ingredientUnits: 'g, ml, tsp or tbsp',
+    stepUnits: '°C and cm',
     safeTemperatures: '74°C for poultry, 71°C for ground meat, 63°C for fish and whole cuts',
   },
   us: {
-    units: 'cup, oz, lb, tsp and tbsp, with °F and inches',
+    ingredientUnits: 'cup, oz, lb, tsp or tbsp',
+    stepUnits: '°F and inches',
     safeTemperatures: '165°F for poultry, 160°F for ground meat, 145°F for fish and whole cuts',
   },
 }
@@ -55,7 +57,7 @@ const RESPONSE_FORMAT = createResponseFormat('recipes', z.object({ recipes: z.ar
 /** Reads only the enum fields of the request, so no text that a user typed reaches the instructions. */
 function buildInstructions({ mood, skill, sass, measurementSystem }) {
   const { food, atHighIntensity } = MOOD_PROFILES[mood]
-  const { units, safeTemperatures } = MEASUREMENT_GUIDANCE[measurementSystem]
+  const { ingredientUnits, stepUnits, safeTemperatures } = MEASUREMENT_GUIDANCE[measurementSystem]
 
   return `You are the recipe editor of Simmer Down, an app that matches food to a mood. Write recipes that work the first time in a home kitchen.
 
@@ -82,10 +84,10 @@ ${SKILL_GUIDANCE[skill]}
 - ingredients: everything that the steps use, oil and salt included, in order of use, one food per entry. Every ingredient appears in a step under the same name.
   - name: as on a shopping list. Preparation goes in note, which is otherwise "".
   - quantity: a realistic amount as a decimal number, or null only for seasoning to taste.
-  - unit: use ${units} in steps. The unit of a counted item is "".
+  - unit: usually ${ingredientUnits}, and "" for a counted item.
   - category: its aisle, one of ${CATEGORIES.join(', ')}.
 - steps: usually 4 to 8, each one stage of cooking in the imperative, well under ${MAX_STEP_LENGTH} characters.
-  - text: give the heat, the time and the sign that it is done. Give no ingredient amounts, because the app scales the servings: write "half the butter", never "2 tbsp butter". For meat and fish, state the safe internal temperature: ${safeTemperatures}.
+  - text: give the heat, the time and the sign that it is done, using ${stepUnits}. Give no ingredient amounts, because the app scales the servings: write "half the butter", never "2 tbsp butter". For meat and fish, state the safe internal temperature: ${safeTemperatures}.
   - minutes: whole minutes for a step that needs a timer, otherwise null.
 - totalMinutes: from start to table, preparation and resting included.
 - difficulty: 1 (easy) to ${MAX_DIFFICULTY} (demanding).

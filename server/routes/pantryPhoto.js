@@ -9,16 +9,14 @@ import { buildPhotoPrompt } from '../prompts/photoPrompt.js'
 const PHOTO_TIMEOUT_MS = LOOKUP_TIMEOUT_MS - 1000
 const SUPPORTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp']
 
-/** Returns the content of the multipart file field `photo`, read into memory, or `null` if there is no such field. */
-async function readPhotoField(request) {
+/** Reads the only file of a multipart request into memory. Returns `undefined` if there is none. */
+async function readFilePart(request) {
   try {
-    const file = await request.file()
-    const buffer = await file?.toBuffer()
-    return file?.fieldname === 'photo' ? buffer : null
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new HttpError(413, `photo must be at most ${MAX_PHOTO_UPLOAD_BYTES} bytes`)
-    }
+    // The plugin's own size error is not thrown when the limit falls on a chunk boundary. `truncated` is always set.
+    const part = await request.file({ throwFileSizeLimit: false })
+    const buffer = await part?.toBuffer()
+    return part && { fieldName: part.fieldname, buffer, isTruncated: part.file.truncated }
+  } catch {
     throw new HttpError(400, 'body must be well-formed multipart/form-data with photo as its only field')
   }
 }
@@ -27,8 +25,9 @@ async function readPhotoField(request) {
 async function readPhoto(request) {
   if (!request.isMultipart()) throw new HttpError(415, 'Content-Type must be multipart/form-data')
 
-  const buffer = await readPhotoField(request)
-  if (!buffer) throw new HttpError(400, 'photo is required as a file field')
+  const { fieldName, buffer, isTruncated } = (await readFilePart(request)) ?? {}
+  if (fieldName !== 'photo') throw new HttpError(400, 'photo is required as a file field')
+  if (isTruncated) throw new HttpError(413, `photo must be at most ${MAX_PHOTO_UPLOAD_BYTES} bytes`)
 
   const fileType = await fileTypeFromBuffer(buffer).catch(() => null)
   if (!SUPPORTED_MIME_TYPES.includes(fileType?.mime))
