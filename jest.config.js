@@ -11,6 +11,12 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'mobx',
   'react-error-boundary',
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  '@tokenizer',
+  '@borewit',
 ]
 const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`]
 
@@ -28,6 +34,8 @@ export default {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // file-type exports no entry for the `require` condition, which Jest resolves with.
+      moduleNameMapper: { '^file-type$': '<rootDir>/node_modules/file-type/index.js' },
       testMatch: ['<rootDir>/tests/{domain,server,dev,plugins,app/api,app/store,app/messages}/**/*.test.js'],
       transformIgnorePatterns,
     },
