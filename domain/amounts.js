@@ -1,6 +1,6 @@
 import { formatKitchenFraction, restoreThirds } from './fractions.js'
 import { parseIngredientLine } from './ingredientParser.js'
-import { formatLocaleNumber, formatUnambiguousNumber, roundToTwoFigures } from './numberFormats.js'
+import { formatLocaleNumber, formatUnambiguousNumber, roundForDisplay, roundToTwoFigures } from './numberFormats.js'
 import { convertAmount } from './unitConversion.js'
 import { findUnit, formatUnit, isMetricUnit, isPortionUnit, normalizeUnit } from './units.js'
 
@@ -27,7 +27,7 @@ function formatDisplayedAmount({ values, unit }, formatNumber) {
 
   const numbers = values.map(value => (isMetricUnit(unit) ? null : formatKitchenFraction(value)) ?? formatNumber(value))
   const range = numbers[0] === numbers[1] ? numbers[0] : numbers.join('–')
-  return `${range} ${formatUnit(unit, Math.max(...values))}`.trim()
+  return `${range} ${formatUnit(unit, roundForDisplay(Math.max(...values)))}`.trim()
 }
 
 /**

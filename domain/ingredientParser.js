@@ -50,10 +50,7 @@ function parseText(text) {
   const [label, role] = text.match(ROLE_LABEL) ?? []
   const fields = label && parseFields(text.slice(label.length))
   if (fields) return { ...fields, notes: [role, ...fields.notes] }
-
-  // In "2 eggs (ratio: 1)", the colon belongs to the note.
-  const isColonInNote = /^[\d¼-¾⅐-⅞]/.test(text) && splitNote(text).note.includes(': ')
-  return (isColonInNote ? null : parseLabelledLine(text)) ?? parseFields(text)
+  return parseLabelledLine(text) ?? parseFields(text)
 }
 
 /**

@@ -14,7 +14,7 @@ function getNumberFormat(locale) {
 export const roundToTwoFigures = value => Number(value.toPrecision(2))
 
 /** Keeps a value that a person could have written (1.125), and shortens the result of a division (133.333…). */
-function roundForDisplay(value) {
+export function roundForDisplay(value) {
   const writtenValue = Number(value.toFixed(MAX_WRITTEN_DECIMAL_COUNT))
   if (Math.abs(value - writtenValue) < FLOATING_POINT_TOLERANCE) return writtenValue
   return value >= 10 ? Math.round(value) : roundToTwoFigures(value)

@@ -65,10 +65,16 @@ function createItem({ name, quantity, unit, category, recipeId, recipeTitle }, i
   }
 }
 
-/** Returns a Map from each food key to the items of that food, by id. */
+/** Returns a Map from each of `foodKeys` to the items of that food, by id. */
 function indexItemsByFood(items, foodKeys) {
   const itemsByFood = new Map(foodKeys.map(foodKey => [foodKey, new Map()]))
-  for (const item of items) itemsByFood.get(getFoodKey(item.name))?.set(item.id, item)
+  const keyPrefixes = new Set(foodKeys.map(foodKey => foodKey.slice(0, 2)))
+  for (const item of items) {
+    // Computing 500 uncached keys takes a whole frame, and the first two letters rule out most names.
+    const namePrefix = item.name.slice(0, 2).toLowerCase()
+    if (/^[a-z]{2}$/.test(namePrefix) && !keyPrefixes.has(namePrefix)) continue
+    itemsByFood.get(getFoodKey(item.name))?.set(item.id, item)
+  }
   return itemsByFood
 }
 

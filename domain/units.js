@@ -15,6 +15,7 @@ const MEASURE_UNITS = [
   { name: 'dl', kind: 'volume', system: 'metric', size: 100, aliases: ['deciliter', 'decilitre'] },
   { name: 'l', kind: 'volume', system: 'metric', size: 1000, aliases: ['liter', 'litre', 'ltr', 'lt'] },
   { name: 'tsp', kind: 'volume', size: 5, aliases: ['teaspoon', 'teaspoonful', 'tspn', 't'] },
+  { name: 'dessertspoon', plural: 'dessertspoons', kind: 'volume', size: 10, aliases: ['dsp'] },
   { name: 'tbsp', kind: 'volume', size: 15, aliases: ['tablespoon', 'tablespoonful', 'tblsp', 'tbl', 'tb'] },
   { name: 'fl oz', kind: 'volume', system: 'us', size: 30, aliases: ['fluid ounce', 'fluid oz', 'fl ounce', 'floz'] },
   { name: 'cup', plural: 'cups', kind: 'volume', system: 'us', size: 240, aliases: ['c', 'cupful'] },
@@ -55,6 +56,7 @@ const getSpellings = ({ name, plural = `${name}s`, aliases }) => [
 
 const UNITS_BY_SPELLING = new Map(UNITS.flatMap(unit => getSpellings(unit).map(spelling => [spelling, unit])))
 
+/** The canonical name of every unit. */
 export const UNIT_NAMES = UNITS.map(unit => unit.name)
 
 /** Returns the unit table's entry for any spelling of a unit ("Tbsp.", "grams"), or `undefined`. */

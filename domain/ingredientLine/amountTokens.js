@@ -5,7 +5,7 @@ import { NAMES_WITH_AMOUNT_WORDS, NUMBER_WORDS, UNIT_MODIFIERS } from './vocabul
 
 const MAX_MODIFIER_COUNT = 3
 
-const UNIT_WORD = /^((?:fl\.? ?|fluid )?[a-z]+)(?:\(s\)|\.|(?=$|[ ,;:/([)*+|]|[-–]\d))/i
+const UNIT_WORD = /^((?:fluid |fl\.? ?)?[a-z]+)(?:\(s\)|\.|(?=$|[ ,;:/([)*+|]|[-–]\d))/i
 const SIZE_ADJECTIVE = /-sized?$/
 const INCH_ABBREVIATION = /^(?:in\b\.?|["”″])/
 const HALF = /^(?:(?:a|one)[ -])?half(?: of)?(?: an?)? /i

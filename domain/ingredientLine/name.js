@@ -8,6 +8,7 @@ const NOTE_STARTS = [
   / to (?:taste|serve|garnish|finish|decorate|dust|drizzle|cover|coat|glaze)\b/,
   / (?:as|if) (?:needed|required|desired|necessary)\b/,
   / (?:cut|torn|broken|sliced|chopped|dissolved|soaked|mixed|beaten) (?:in|into|with)\b/,
+  / (?:chopped|sliced|diced|grated) (?:fine|thin|coarse|rough|small)(?:ly)?(?=$|,)/,
   / or (?:[\d¼-¾⅐-⅞]|(?:a|more|to|as|other|any)\b)/,
 ]
 const NOTE_START = new RegExp(NOTE_STARTS.map(pattern => pattern.source).join('|'), 'gi')
@@ -24,9 +25,12 @@ function isPreparationWord(word, index, words) {
 
 const isParticiple = word => PREPARATIONS.has(word) || word === 'ground'
 
+/** Includes compounds: "white-fleshed", and the "gluten-" of "gluten-, soy- and egg-free". */
+const isAdjective = word => ADJECTIVES.has(word) || /-(?:[a-z]+ed|free)?$/.test(word)
+
 function hasNoun(text) {
   const words = text.split(' ').map(normalizeWord)
-  return words.some((word, index) => word !== '' && !ADJECTIVES.has(word) && !isPreparationWord(word, index, words))
+  return words.some((word, index) => word !== '' && !isAdjective(word) && !isPreparationWord(word, index, words))
 }
 
 /** Returns whether the name continues after the parenthetical that starts `text`: "plain (all-purpose) flour". */
@@ -38,10 +42,12 @@ function isInnerParenthetical(text) {
 
 function findNoteIndex(text) {
   let searchStartIndex = 0
+  let isAfterNoun = false
   for (const { index } of text.matchAll(NOTE_START)) {
     if (index < searchStartIndex) continue
     const suffix = text.slice(index)
-    if (hasNoun(text.slice(0, index)) && !isInnerParenthetical(suffix)) return index
+    isAfterNoun ||= hasNoun(text.slice(searchStartIndex, index))
+    if (isAfterNoun && !isInnerParenthetical(suffix)) return index
     searchStartIndex = text.length - (readParenthetical(suffix)?.rest ?? suffix).length
   }
   return text.length

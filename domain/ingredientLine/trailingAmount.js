@@ -4,6 +4,8 @@ import { readLeadingAmount } from './leadingAmount.js'
 import { extractNote, splitNote } from './name.js'
 import { readParenthetical } from './parentheses.js'
 
+const MAX_CANDIDATE_COUNT = 3
+
 const NUMBER_START = /(?: [x×] ?| ?\(| )(?=[\d¼-¾⅐-⅞])/gi
 const TRAILING_SEPARATOR = /(?:,| [-–—=])$/
 const LINKING_WORD = /\b(?:about|or|plus|and|of|in|into|to|from|for|with|at|step|page)$/i
@@ -17,6 +19,9 @@ export function parseLabelledLine(text) {
   if (colonIndex < 1) return null
 
   const name = text.slice(0, colonIndex).trim()
+  // In "2 eggs, weight: 100 g", the colon belongs to the note.
+  if (readQuantity(name) && splitNote(name).note !== '') return null
+
   const amountText = text.slice(colonIndex + ': '.length)
   const [toTaste] = amountText.match(/^to taste(?=$|,)/i) ?? []
   if (toTaste) return { name, notes: [extractNote(amountText.slice(toTaste.length))] }
@@ -50,7 +55,7 @@ function parseAmountAt(text, { 0: separator, index }) {
 
 /** Parses a line whose amount follows the name: "juice 0.75 l", "flour (200 g)", "lemons x2". */
 export function parseTrailingAmount(text) {
-  for (const match of text.matchAll(NUMBER_START)) {
+  for (const match of Array.from(text.matchAll(NUMBER_START)).slice(0, MAX_CANDIDATE_COUNT)) {
     const result = parseAmountAt(text, match)
     if (result?.name) return result
   }

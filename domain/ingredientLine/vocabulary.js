@@ -13,8 +13,8 @@ export const UNIT_MODIFIERS = createWordSet(
  * are part of the name and are not listed.
  */
 export const PREPARATIONS = createWordSet(
-  `beaten blanched boiled boned broken bruised chilled chopped cleaned cooked cooled cored cracked crumbled crushed
-   cubed defrosted deseeded deveined diced dissolved divided drained fresh-ground fresh-squeezed grated halved
+  `beaten blanched boiled boned broken bruised butterflied chilled chopped cleaned cooked cooled cored cracked crumbled
+   crushed cubed defrosted deseeded deveined diced dissolved divided drained fresh-ground fresh-squeezed grated halved
    hard-boiled hard-cooked hulled juiced julienned mashed melted minced packed peeled picked pitted pounded pureed
    puréed quartered rinsed scrubbed seeded separated shaved shelled shredded shucked sieved sifted skinned sliced
    slivered smashed snipped soaked softened squeezed steamed stemmed strained thawed toasted torn trimmed warmed
@@ -28,15 +28,15 @@ export const ADVERBS = createWordSet(
 /** Adjectives that a comma may separate from the rest of a name: "boneless, skinless chicken thighs". */
 export const ADJECTIVES = createWordSet(
   `bone-in boneless canned coarse cold creamy crisp crusty dark day-old dried dry fat-free fine firm flaky free-range
-   fresh frozen full-fat good good-quality ground high-quality hot large lean light low-fat low-sodium medium mild
-   natural neutral organic plain raw ripe roasted salted seedless skin-on skinless small smoked smooth soft stale
-   strong sweet tart thick thin tinned unbleached uncooked unpeeled unsalted unsweetened warm whole`,
+   fresh frozen full-fat good good-quality ground high-quality hot jumbo large lean lg light low-fat low-sodium md
+   medium mild natural neutral organic plain raw ripe roasted salted seedless skin-on skinless sm small smoked smooth
+   soft stale strong sweet tart thick thin tinned unbleached uncooked unpeeled unsalted unsweetened warm whole`,
 )
 
 /** Products whose name starts with a word from PREPARATIONS. */
 export const PREPARED_PRODUCTS = [
   /^minced (beef|chicken|lamb|meat|pork|steak|turkey|veal)\b/i,
-  /^crushed (chill?ies|ice|pineapple|red pepper|tomatoes)\b/i,
+  /^crushed (chill?ies|ice|pineapple|(hot )?red pepper|tomatoes)\b/i,
   /^toasted sesame (seed )?oil\b/i,
   /^shredded (coconut|suet|wheat)\b/i,
   /^sliced (\w+ )?bread\b/i,
