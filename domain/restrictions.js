@@ -1,34 +1,60 @@
 import { parseAllergies } from './allergyText.js'
-import { findFoods } from './foodMatching.js'
-import { tokenizeText } from './foodTokens.js'
+import { DIET_GROUPS, isWithinGroups } from './catalog/groups.js'
+import { findPhrases, selectLongestRanges } from './foodText/phrases.js'
+import { analyzeRecipe } from './foodText/recipeFoods.js'
+import { createRelatedFoodPredicate } from './foodText/relatedFoods.js'
+import { containsPhrase } from './foodText/tokens.js'
+import { getIngredientKey } from './ingredientCatalog.js'
+import { memoizeByText } from './memoizeByText.js'
 
-const DIET_GROUPS = {
-  vegetarian: ['meat', 'fish', 'crustacean'],
-  vegan: ['meat', 'fish', 'crustacean', 'dairy', 'egg'],
-  'gluten-free': ['wheat'],
-  'dairy-free': ['dairy'],
-  'nut-free': ['peanut'],
+function createRestriction({ label, groups = [], foodNames = [], typedPhrases = [] }) {
+  const foodPredicates = foodNames.map(createRelatedFoodPredicate)
+  return {
+    label,
+    typedPhrases: new Set(typedPhrases),
+    isExcluded: match =>
+      match.groups.some(group => isWithinGroups(group, groups)) || foodPredicates.some(predicate => predicate(match)),
+  }
 }
 
-/** Returns a `{ food, restriction }` for each ingredient of `recipe` that `allergies` or `diets` exclude. */
+const getAllergyRestrictions = memoizeByText(text => parseAllergies(text).map(createRestriction))
+
+const getDietRestriction = diet => createRestriction({ label: diet, groups: DIET_GROUPS[diet] })
+
+/** Returns the foods of `passage` that `restriction` excludes, in the recipe's own words. */
+function findExcludedFoods({ text, tokens, matches, isIngredientName }, { isExcluded, typedPhrases }) {
+  const ranges = matches.filter(isExcluded)
+  if (typedPhrases.size > 0) ranges.push(...selectLongestRanges(findPhrases(tokens, typedPhrases)))
+  return ranges.map(({ startIndex, endIndex }) =>
+    isIngredientName ? text.trim() : text.slice(tokens[startIndex].start, tokens[endIndex - 1].end).toLowerCase(),
+  )
+}
+
+function findRestrictionConflicts(passages, restriction) {
+  const conflicts = []
+  for (const food of passages.flatMap(passage => findExcludedFoods(passage, restriction))) {
+    const isDuplicate = conflicts.some(conflict =>
+      containsPhrase(getIngredientKey(conflict.food), getIngredientKey(food)),
+    )
+    if (!isDuplicate) conflicts.push({ food, restriction: restriction.label })
+  }
+  return conflicts
+}
+
+/**
+ * Returns a `{ food, restriction }` for each food in the title, ingredients or steps of `recipe` that the free text
+ * `allergies` or one of `diets` excludes. `food` is worded as in the recipe. `restriction` is an allergy label or a diet.
+ */
 export function findConflicts(recipe, { allergies = '', diets = [] }) {
-  const restrictions = [
-    ...parseAllergies(allergies),
-    ...diets.map(diet => ({ label: diet, groups: DIET_GROUPS[diet] ?? [] })),
-  ]
-  return recipe.ingredients.flatMap(({ name }) => {
-    const tokens = tokenizeText(name)
-    const foodGroups = findFoods(tokens).flatMap(match => match.food.contains)
-    return restrictions
-      .filter(
-        ({ groups, word }) =>
-          groups.some(group => foodGroups.includes(group)) || tokens.some(token => token.word === word),
-      )
-      .map(({ label }) => ({ food: name, restriction: label }))
-  })
+  const restrictions = [...getAllergyRestrictions(allergies), ...diets.map(getDietRestriction)]
+  if (restrictions.length === 0) return []
+  const passages = analyzeRecipe(recipe)
+  return restrictions.flatMap(restriction => findRestrictionConflicts(passages, restriction))
 }
 
 /** Returns `recipe.dietTags` without the tags that the recipe's foods contradict. */
 export function getSupportedDietTags(recipe) {
-  return (recipe.dietTags ?? []).filter(diet => findConflicts(recipe, { diets: [diet] }).length === 0)
+  const diets = recipe.dietTags ?? []
+  const conflicts = findConflicts(recipe, { diets })
+  return diets.filter(diet => !conflicts.some(conflict => conflict.restriction === diet))
 }

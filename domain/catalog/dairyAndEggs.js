@@ -1,0 +1,90 @@
+export const DAIRY_AND_EGGS = {
+  'dairy-eggs': [
+    {
+      contains: ['dairy'],
+      illustration: 'milk',
+      names: `milk = whole milk = cow milk = dairy milk = regular milk, skimmed milk = skim milk, semi skimmed milk,
+        goat milk, sheep milk = ewe milk, buffalo milk, buttermilk, kefir, chocolate milk, lassi, ayran`,
+    },
+    {
+      contains: ['dairy'],
+      kind: 'cream',
+      names: `cream, double cream = heavy cream = whipping cream = heavy whipping cream, single cream = light cream,
+        sour cream = soured cream, clotted cream, whipped cream, half and half, creme fraiche, creme, crema, chantilly,
+        smetana, kaymak, malai, creamer`,
+    },
+    {
+      contains: ['dairy'],
+      kind: 'yogurt',
+      names: 'yogurt = natural yogurt = plain yogurt = dahi, greek yogurt = greek style yogurt, skyr, labneh = labne',
+    },
+    {
+      contains: ['dairy'],
+      illustration: 'butter',
+      names: 'butter, ghee = clarified butter, beurre, niter kibbeh, smen',
+    },
+    {
+      contains: ['dairy'],
+      names: `dairy, curd, whey, casein, caseinate, lactose, butterfat, khoya = khoa = mawa, margarine = oleo,
+        buttery spread, buttered, tzatziki, raita`,
+    },
+    {
+      contains: ['dairy'],
+      illustration: 'cheese',
+      kind: 'cheese',
+      names: `cheese, cheddar, red leicester, double gloucester, wensleydale, caerphilly, cheshire, lancashire, stilton,
+        monterey jack = jack cheese, pepper jack = pepperjack, colby, muenster = munster, velveeta, swiss cheese,
+        parmesan = parmigiano = parmigiano reggiano = parm, reggiano, grana padano = grana, pecorino = pecorino romano,
+        romano, asiago, provolone, mozzarella, buffalo mozzarella, fior di latte, bocconcini, burrata, stracciatella,
+        scamorza, caciocavallo, cacio, fontina, taleggio, gorgonzola, dolcelatte, robiola, stracchino, montasio, piave,
+        bel paese, brie, camembert, roquefort, comte, beaufort, reblochon, morbier, cantal, mimolette, epoisses, tomme,
+        port salut, saint agur, bleu, vacherin, crottin, chevre = goat cheese, fromage, gruyere,
+        emmental = emmentaler = emmenthal = emmenthaler, raclette, appenzeller, gouda, edam, maasdam, leerdammer, havarti,
+        jarlsberg, danish blue, blue cheese, cambozola, limburger, tilsit, gjetost, manchego, idiazabal, mahon, cabrales,
+        feta, halloumi = haloumi, kefalotyri, kasseri, graviera, mizithra, manouri, akkawi, kashkaval, sulguni, paneer,
+        queso, queso fresco, queso blanco, cotija, oaxaca, asadero, cheese curd`,
+    },
+    {
+      contains: ['dairy'],
+      kind: 'cheese',
+      names: `cream cheese = soft cheese = philadelphia, neufchatel, boursin, mascarpone, ricotta, cottage cheese, quark,
+        fromage frais, fromage blanc, requeson, tvorog`,
+    },
+    {
+      contains: ['egg'],
+      illustration: 'egg',
+      kind: 'egg',
+      names:
+        'egg = hen egg = chicken egg, egg yolk = yolk, egg white, duck egg, quail egg, goose egg, egg wash = eggwash',
+    },
+    { contains: ['egg'], names: 'albumen, egg substitute, tamago, tamagoyaki, spanish tortilla' },
+    { contains: ['egg', 'dairy'], illustration: 'custard', names: 'custard, flan, creme caramel' },
+    {
+      contains: ['egg', 'dairy'],
+      names: `omelette, frittata, eggnog = egg nog, creme anglaise, creme patissiere = pastry cream, creme brulee, mousse,
+        zabaglione = sabayon`,
+    },
+    { contains: ['dairy'], names: 'pudding, rice pudding' },
+    { contains: ['dairy', 'slaughter-byproduct'], names: 'panna cotta' },
+    { names: 'rice milk, hemp milk, pea milk, plant milk, coconut yogurt = coconut milk yogurt, flax egg, chia egg' },
+    { contains: ['gluten'], names: 'oat milk = oatmilk = oat drink, oat cream' },
+    { contains: ['soy'], names: 'soy milk = soymilk, soy yogurt = soy milk yogurt, soy cream' },
+    {
+      contains: ['tree-nut'],
+      names: 'almond milk = almondmilk, cashew milk, hazelnut milk, nut milk, almond milk yogurt, cashew cream',
+    },
+  ],
+  baking: [
+    {
+      contains: ['dairy'],
+      names: `condensed milk = sweetened condensed milk, evaporated milk,
+        milk powder = powdered milk = dried milk = dry milk, dulce de leche = cajeta`,
+    },
+  ],
+  frozen: [
+    { contains: ['dairy', 'egg'], illustration: 'ice-cream', names: 'ice cream = icecream, gelato, semifreddo' },
+    { contains: ['dairy'], names: 'sherbet, whipped topping = cool whip, froyo' },
+    { contains: ['dairy', 'tree-nut'], names: 'kulfi, spumoni' },
+    { names: 'sorbet, granita, ice lolly = popsicle, nice cream' },
+  ],
+}

@@ -1,0 +1,80 @@
+export const DRINKS = {
+  drinks: [
+    {
+      illustration: 'water',
+      names: 'water, sparkling water = soda water = club soda = seltzer, ice water = iced water',
+    },
+    { illustration: 'coconut', names: 'coconut water' },
+    { illustration: 'juice', names: 'juice, orange juice, apple juice, nectar, cordial, smoothie' },
+    {
+      illustration: 'soda',
+      names: `soda, soft drink, beverage, cola = coke = coca cola, pepsi, dr pepper, sprite, 7up, mountain dew, lemonade,
+        limeade, tonic = tonic water, ginger ale, ginger beer, root beer, cream soda`,
+    },
+    {
+      names: 'kombucha, grenadine, simple syrup = sugar syrup, sour mix, margarita mix, elderflower, verjus = verjuice',
+    },
+    {
+      illustration: 'coffee',
+      kind: 'coffee',
+      names:
+        'coffee, coffee bean, espresso, espresso powder, instant coffee = coffee granule = coffee powder, cold brew',
+    },
+    { contains: ['dairy'], illustration: 'coffee', kind: 'coffee', names: 'latte, cappuccino, mocha, macchiato' },
+    {
+      illustration: 'tea',
+      kind: 'tea',
+      names: 'tea = tea bag = teabag, matcha = matcha powder, earl grey, chai, rooibos, oolong, chamomile = camomile',
+    },
+    { contains: ['dairy'], names: 'milkshake, hot chocolate = drinking chocolate = cocoa mix' },
+    { contains: ['dairy', 'wheat'], names: 'ovaltine, horlicks, milo' },
+    { contains: ['tree-nut'], names: 'orgeat, horchata' },
+    { contains: ['celery', 'fish'], names: 'bloody mary = bloody mary mix' },
+    { contains: ['celery'], illustration: 'juice', names: 'vegetable juice = v8' },
+    {
+      contains: ['alcohol', 'sulphite'],
+      illustration: 'wine',
+      kind: 'wine',
+      names: `wine, red wine, white wine, cabernet, merlot, pinot, shiraz = syrah, malbec, zinfandel, chianti, rioja,
+        burgundy, bordeaux, beaujolais, barolo, chardonnay, sauvignon, riesling, muscadet, muscat, moscato, sauternes,
+        champagne, prosecco, cava, sherry, cream sherry, fino, amontillado, oloroso, port, madeira, marsala, vermouth,
+        vin santo, lillet, dubonnet, sangria`,
+    },
+    { contains: ['alcohol', 'sulphite'], names: 'cider, perry' },
+    {
+      contains: ['alcohol', 'gluten'],
+      illustration: 'beer',
+      kind: 'beer',
+      names: 'beer, ale, lager, stout, porter, pilsner, ipa, guinness, hefeweizen, shandy',
+    },
+    { contains: ['alcohol'], illustration: 'sake', names: 'sake, rice wine, soju, shochu' },
+    {
+      contains: ['alcohol', 'wheat'],
+      illustration: 'sake',
+      names: 'shaoxing = shaoxing wine = shaohsing = chinese cooking wine',
+    },
+    {
+      contains: ['alcohol'],
+      illustration: 'spirits',
+      names: `alcohol, liquor, liqueur, whisky, rye whisky, bourbon, scotch, brandy, cognac, armagnac, calvados, applejack,
+        rum, cachaca, vodka, gin, tequila, mezcal, pisco, grappa, kirsch, schnapps, aquavit, eau de vie, ouzo, pernod,
+        pastis, absinthe, sambuca, triple sec, cointreau, grand marnier, curacao, limoncello, campari, aperol, amaro,
+        fernet, cynar, chartreuse, benedictine, galliano, midori, chambord, st germain, pimm, malibu, kahlua, tia maria,
+        maraschino, creme de cassis = cassis, creme de menthe, creme de cacao, creme de violette, creme de mure,
+        bitters, angostura`,
+    },
+    {
+      contains: ['alcohol', 'tree-nut'],
+      illustration: 'spirits',
+      names: 'amaretto, disaronno, frangelico, nocino, falernum',
+    },
+    {
+      contains: ['alcohol', 'dairy'],
+      illustration: 'spirits',
+      names: 'irish cream = bailey, cream liqueur, rumchata, amarula',
+    },
+    { contains: ['alcohol', 'egg'], illustration: 'spirits', names: 'advocaat' },
+    { contains: ['alcohol', 'insect-product'], illustration: 'spirits', names: 'mead, drambuie' },
+  ],
+  frozen: [{ illustration: 'ice', names: 'ice = ice cube' }],
+}

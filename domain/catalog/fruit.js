@@ -1,0 +1,47 @@
+export const FRUIT = {
+  produce: [
+    {
+      illustration: 'apple',
+      kind: 'apple',
+      names: 'apple, granny smith, bramley, braeburn, honeycrisp, golden delicious, pink lady, crab apple = crabapple',
+    },
+    { illustration: 'pear', names: 'pear, asian pear = nashi' },
+    { illustration: 'lemon', names: 'lemon = lemon juice = lemon zest = lemon peel = lemon rind' },
+    { names: 'lime = lime juice = lime zest = lime peel = lime rind' },
+    { illustration: 'orange', names: 'orange = orange zest = orange peel = orange rind' },
+    { illustration: 'orange', names: 'mandarin, clementine, satsuma, tangerine' },
+    { illustration: 'banana', names: 'banana' },
+    { illustration: 'grapes', names: 'grape' },
+    { illustration: 'melon', kind: 'melon', names: 'melon, cantaloupe, honeydew = honey dew, galia' },
+    { illustration: 'watermelon', kind: 'melon', names: 'watermelon' },
+    { illustration: 'pineapple', names: 'pineapple' },
+    { illustration: 'mango', names: 'mango' },
+    { illustration: 'peach', names: 'peach' },
+    { illustration: 'cherries', names: 'cherry, morello' },
+    { illustration: 'strawberry', kind: 'berry', names: 'strawberry' },
+    { illustration: 'blueberries', kind: 'berry', names: 'blueberry' },
+    { illustration: 'kiwi', names: 'kiwi = kiwifruit = kiwi fruit' },
+    {
+      kind: 'berry',
+      names: `berry, raspberry, blackberry, cranberry, gooseberry, elderberry, mulberry, boysenberry, huckleberry,
+        lingonberry, loganberry, bilberry, redcurrant = red currant, blackcurrant = black currant`,
+    },
+    {
+      names: `fruit, citrus, zest, blood orange, grapefruit, pomelo, kumquat, yuzu, calamansi, bergamot, nectarine,
+        apricot, plum, damson, greengage, pluot, fig, quince, persimmon = sharon fruit, rhubarb, plantain,
+        pomegranate = pomegranate seed = pomegranate aril, passion fruit = passionfruit, papaya = pawpaw, guava,
+        lychee = litchi, longan, rambutan, mangosteen, dragon fruit = dragonfruit = pitaya, star fruit = carambola,
+        durian, soursop, custard apple = cherimoya, prickly pear, physalis, feijoa, loquat, tamarillo`,
+    },
+  ],
+  'dry-goods': [
+    { names: 'raisin, currant, date, medjool, prune, craisin, goji = goji berry, barberry, jujube' },
+    { contains: ['sulphite'], names: 'sultana = golden raisin, dried apricot, dried fruit = dried mixed fruit' },
+  ],
+  canned: [
+    { illustration: 'pineapple', names: 'crushed pineapple, pineapple ring, pineapple tidbit' },
+    { illustration: 'orange', names: 'mandarin orange' },
+    { names: 'apple sauce = applesauce, fruit cocktail, jackfruit, ackee, compote, mango pulp, pie filling' },
+  ],
+  frozen: [{ names: 'acai' }],
+}

@@ -1,0 +1,20 @@
+/** Alternative spellings, by the spelling that the catalog uses. */
+export const SPELLING_VARIANTS = {
+  chili: ['chilli', 'chile', 'chillies', 'chilies', 'chillis', 'chilly'],
+  coloring: ['colouring'],
+  dal: ['dhal', 'dahl', 'daal'],
+  doughnut: ['donut'],
+  fillet: ['filet'],
+  filo: ['phyllo', 'fillo'],
+  flavoring: ['flavouring'],
+  gelatin: ['gelatine'],
+  hummus: ['houmous', 'hummous', 'hommus', 'humous'],
+  lasagne: ['lasagna'],
+  licorice: ['liquorice'],
+  omelette: ['omelet'],
+  pita: ['pitta'],
+  soy: ['soya'],
+  sulphite: ['sulfite'],
+  whisky: ['whiskey'],
+  yogurt: ['yoghurt', 'yogourt'],
+}

@@ -1,0 +1,52 @@
+import { memoizeByText } from '../memoizeByText.js'
+import { analyzeIngredientName } from './ingredientName.js'
+import { createWordSet, getAdjacentWord, joinWords } from './tokens.js'
+import { DESCRIPTORS } from './wordClasses.js'
+
+const DEFINITE_WORDS = createWordSet('the your this that each remaining reserved')
+const CONTRAST_WORDS = createWordSet('or regular real normal ordinary dairy')
+const INTRODUCING_WORDS = createWordSet('with of some little')
+
+/**
+ * Returns the Set of phrases by which a step may refer to the ingredient `name`: the endings of the name ("milk" for
+ * "oat milk"), the foods in it ("chicken" for "chicken thighs") and its kind ("pasta" for "penne").
+ */
+export const getReferencePhrases = memoizeByText(name => {
+  const { mainTokens, matches, mainMatch } = analyzeIngredientName(name)
+  const phrases = new Set(mainTokens.map((_, index) => joinWords(mainTokens.slice(index))))
+  for (const match of matches) {
+    if (match.startIndex <= mainMatch.startIndex) phrases.add(match.phrase)
+  }
+  if (mainMatch?.food.kind) phrases.add(mainMatch.food.kind)
+  return phrases
+})
+
+/** Returns the word before `tokens[index]` and its adjectives: "the" in "the melted butter". */
+function getLeadingWord(tokens, index) {
+  for (let offset = -1; ; offset--) {
+    const word = getAdjacentWord(tokens, index, offset)
+    if (!DESCRIPTORS.has(word) || DEFINITE_WORDS.has(word) || INTRODUCING_WORDS.has(word)) return word
+  }
+}
+
+/** Returns whether a word such as "the" marks the food at `match` as already introduced. */
+export function isDefinite(match, tokens) {
+  return DEFINITE_WORDS.has(getLeadingWord(tokens, match.startIndex))
+}
+
+/**
+ * Returns whether the wording sets the food at `match` apart from the listed ingredient `ingredientName`.
+ * "Grease with butter" may mean the listed vegan butter, and does not mean the listed peanut butter.
+ */
+export function isNewFood(match, tokens, ingredientName) {
+  const { mainMatch, matches } = analyzeIngredientName(ingredientName)
+  if (match.groups.every(group => matches.some(({ groups }) => groups.includes(group)))) return false
+  const leadingWord = getLeadingWord(tokens, match.startIndex)
+  if (CONTRAST_WORDS.has(leadingWord)) return true
+  return INTRODUCING_WORDS.has(leadingWord) && mainMatch?.food.category !== match.food.category
+}
+
+/** Returns whether the food at `match` in `tokens` stands for the listed ingredient `ingredientName`. */
+export function isShortReference(match, tokens, ingredientName) {
+  return getReferencePhrases(ingredientName).has(match.phrase) && !isNewFood(match, tokens, ingredientName)
+}

@@ -1,0 +1,66 @@
+import pluralize from 'pluralize'
+import { SPELLING_VARIANTS } from '../catalog/spellings.js'
+import { memoizeByText } from '../memoizeByText.js'
+import { normalizeText } from '../text.js'
+import { getCatalogIndex } from './catalogIndex.js'
+
+const LETTERS = '[a-zA-Z0-9\\u00c0-\\u1fff\\u3040-\\ud7ff]+'
+const CLAUSE_SEPARATORS = '.,;:!?()/+—–\n'
+const TOKEN_PATTERN = new RegExp(`${LETTERS}(?:['’]${LETTERS})*|[&${CLAUSE_SEPARATORS}]`, 'g')
+const ASCII_WORD = /^[a-z0-9]+$/
+const SPELLINGS = new Map(
+  Object.entries(SPELLING_VARIANTS).flatMap(([spelling, variants]) => variants.map(variant => [variant, spelling])),
+)
+
+function singularizeWord(word) {
+  if (!word.endsWith('s') || word.length < 3 || SPELLINGS.has(word)) return word
+  // The vocabulary takes precedence, because pluralize turns "molasses" into "molass" and "quiches" into "quich".
+  const { vocabulary } = getCatalogIndex()
+  return [word, word.slice(0, -1)].find(candidate => vocabulary.has(candidate)) ?? pluralize.singular(word)
+}
+
+const normalizeWord = memoizeByText(text => {
+  if (text === '&') return 'and'
+  const lowercaseText = text.toLowerCase()
+  const word = singularizeWord(ASCII_WORD.test(lowercaseText) ? lowercaseText : normalizeText(text))
+  return SPELLINGS.get(word) ?? word
+})
+
+/**
+ * Splits `source` into `{ text, word, start, end, clauseIndex }` tokens. `text` is the source between the offsets
+ * `start` and `end`. `word` is its lowercase singular, without accents and in the catalog's spelling. Tokens share a
+ * `clauseIndex` when no punctuation separates them.
+ */
+export function tokenizeText(source) {
+  const tokens = []
+  let clauseIndex = 0
+  let end = 0
+  for (const text of source.match(TOKEN_PATTERN) ?? []) {
+    const start = source.indexOf(text, end)
+    end = start + text.length
+    if (CLAUSE_SEPARATORS.includes(text)) clauseIndex += 1
+    else tokens.push({ text, word: normalizeWord(text), start, end, clauseIndex })
+  }
+  return tokens
+}
+
+/** Returns the words of `tokens`, separated by spaces. */
+export function joinWords(tokens) {
+  return tokens.map(token => token.word).join(' ')
+}
+
+/** Returns the word `offset` positions from `tokens[index]`, or '' if that position is outside its clause. */
+export function getAdjacentWord(tokens, index, offset) {
+  const token = tokens[index + offset]
+  return token?.clauseIndex === tokens[index].clauseIndex ? token.word : ''
+}
+
+/** Returns whether the space-separated `words` contain the whole words of `phrase`. */
+export function containsPhrase(words, phrase) {
+  return words.includes(phrase) && ` ${words} `.includes(` ${phrase} `)
+}
+
+/** Returns the Set of the whitespace-separated words in `text`. */
+export function createWordSet(text) {
+  return new Set(text.trim().split(/\s+/))
+}
