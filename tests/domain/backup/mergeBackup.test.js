@@ -1,0 +1,69 @@
+import { mergeBackup } from '../../../domain/backup/mergeBackup.js'
+import {
+  EARLIER_TIME,
+  LATER_TIME,
+  buildCookLog,
+  buildPantryItem,
+  buildRecords,
+  buildShoppingItem,
+} from '../../support/backupFixtures.js'
+import { buildRecipeFixture } from '../../support/recipeFixtures.js'
+
+const mergeRecords = (local, backup) => mergeBackup(buildRecords(local), buildRecords(backup))
+
+describe.each([
+  ['recipes', buildRecipeFixture],
+  ['cookLogs', buildCookLog],
+  ['pantryItems', buildPantryItem],
+  ['shoppingItems', buildShoppingItem],
+])('mergeBackup of %s', (collectionName, buildRecord) => {
+  const older = buildRecord({ id: 'a', updatedAt: EARLIER_TIME })
+  const newer = buildRecord({ id: 'a', updatedAt: LATER_TIME })
+  const getWrites = (local, backup) =>
+    mergeRecords({ [collectionName]: local }, { [collectionName]: backup })[collectionName]
+
+  test('writes a record that the phone lacks', () => {
+    expect(getWrites([], [older])).toEqual([older])
+  })
+
+  test('writes a record that is newer in the backup', () => {
+    expect(getWrites([older], [newer])).toEqual([newer])
+  })
+
+  test('keeps a record that is newer on the phone', () => {
+    expect(getWrites([newer], [older])).toEqual([])
+  })
+})
+
+describe('mergeBackup', () => {
+  test('does not add a pantry name that the phone has in another spelling', () => {
+    const local = { pantryItems: [buildPantryItem({ id: 'a', name: 'Tomatoes' })] }
+    const backup = { pantryItems: [buildPantryItem({ id: 'b', name: 'tomato' })] }
+    expect(mergeRecords(local, backup).pantryItems).toEqual([])
+  })
+
+  test('clears a recipeId that neither side has', () => {
+    const { cookLogs } = mergeRecords({}, { cookLogs: [buildCookLog({ recipeId: 'deleted' })] })
+    expect(cookLogs).toMatchObject([{ recipeId: null }])
+  })
+
+  test('clears the sessionId of a recipe that is new to the phone', () => {
+    const { recipes } = mergeRecords({}, { recipes: [buildRecipeFixture({ sessionId: 'session-1' })] })
+    expect(recipes).toMatchObject([{ sessionId: null }])
+  })
+
+  test('lists the photo to copy and the photo to delete when a record is replaced', () => {
+    const local = { cookLogs: [buildCookLog({ photoPath: 'photos/old.jpg' })] }
+    const backup = { cookLogs: [buildCookLog({ photoPath: 'photos/new.jpg', updatedAt: LATER_TIME })] }
+    expect(mergeRecords(local, backup)).toMatchObject({
+      photoPaths: ['photos/new.jpg'],
+      obsoletePhotoPaths: ['photos/old.jpg'],
+    })
+  })
+
+  test('keeps a replaced photo that another record refers to', () => {
+    const photoPath = 'photos/shared.jpg'
+    const local = { recipes: [buildRecipeFixture({ photoPath })], cookLogs: [buildCookLog({ photoPath })] }
+    expect(mergeRecords(local, { cookLogs: [buildCookLog({ updatedAt: LATER_TIME })] }).obsoletePhotoPaths).toEqual([])
+  })
+})
