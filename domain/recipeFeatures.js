@@ -1,15 +1,15 @@
 import { DEFAULT_DISH_ILLUSTRATION } from './illustrations.js'
 import { getIngredientKey } from './ingredientCatalog.js'
+import { memoizeByRecord } from './memoizeByRecord.js'
 import { memoizeByText } from './memoizeByText.js'
 
-const MAX_QUICK_MINUTES = 30
-const MIN_LONG_MINUTES = 60
-export const QUICK_FEATURE = 'time:quick'
+const TIME_LIMITS_MINUTES = [20, 30, 50]
+const COOKING_OIL = /\boil\b/i
 
 /** Staples, descriptions and connectives, which say nothing about taste. */
 const STOP_WORDS = new Set(
-  `salt pepper oil water kosher sea black extra virgin fresh freshly ground large medium small whole chopped diced sliced
-  minced grated finely thinly dried plain all purpose unsalted taste optional and for from into the with`.split(/\s+/),
+  `salt pepper water kosher sea black fresh freshly ground large medium small whole chopped diced sliced minced grated
+  fine finely thinly dried plain all purpose unsalted taste optional and for from into the with`.split(/\s+/),
 )
 
 const getWords = text =>
@@ -17,25 +17,31 @@ const getWords = text =>
     .split(' ')
     .filter(word => word.length > 2 && !STOP_WORDS.has(word))
 
+// Titles are unique but their words repeat, so this cache is keyed by word.
+const getDishFeatures = memoizeByText(titleWord => getWords(titleWord).map(word => `dish:${word}`))
+
+// One feature per word, so that "boneless chicken thighs" and "chicken breast" have a feature in common.
 const getIngredientFeatures = memoizeByText(name =>
-  /\boil\b/i.test(name) ? [] : getWords(name).map(word => `ingredient:${word}`),
+  COOKING_OIL.test(name) ? [] : getWords(name).map(word => `ingredient:${word}`),
 )
 
-function extractFeatures({ title, illustration, ingredients = [], totalMinutes, difficulty }) {
-  const features = getWords(title).map(word => `dish:${word}`)
-  for (const { name } of ingredients) features.push(...getIngredientFeatures(name))
-  if (illustration && illustration !== DEFAULT_DISH_ILLUSTRATION)
-    features.push(`dish:${getIngredientKey(illustration)}`)
-  if (totalMinutes > 0 && totalMinutes <= MAX_QUICK_MINUTES) features.push(QUICK_FEATURE)
-  if (totalMinutes >= MIN_LONG_MINUTES) features.push('time:long')
+/** Returns the distinct features of `recipe`, such as "dish:noodle", "ingredient:tofu" and "difficulty:2". */
+export const getRecipeFeatures = memoizeByRecord(({ title, illustration, ingredients, totalMinutes, difficulty }) => {
+  const features = []
+  for (const word of title.split(' ')) features.push(...getDishFeatures(word))
+  if (illustration && illustration !== DEFAULT_DISH_ILLUSTRATION) features.push(...getDishFeatures(illustration))
+  for (const { name, category } of ingredients) {
+    features.push(...getIngredientFeatures(name))
+    if (category === 'meat-fish') features.push('category:meat-fish')
+  }
+  if (totalMinutes) {
+    for (const limit of TIME_LIMITS_MINUTES) features.push(`time:${totalMinutes <= limit ? 'within' : 'over'}-${limit}`)
+  }
   if (difficulty) features.push(`difficulty:${difficulty}`)
   return [...new Set(features)]
-}
+})
 
-const featuresByRecipe = new WeakMap()
-
-/** Returns the distinct features of the immutable `recipe`, such as "dish:noodle", "ingredient:tofu" and "time:quick". */
-export function getRecipeFeatures(recipe) {
-  if (!featuresByRecipe.has(recipe)) featuresByRecipe.set(recipe, extractFeatures(recipe))
-  return featuresByRecipe.get(recipe)
-}
+/** Returns the ingredient names of `recipe` without staples such as salt, oil and water. */
+export const getNonStapleNames = memoizeByRecord(({ ingredients }) =>
+  ingredients.map(({ name }) => name).filter(name => getIngredientFeatures(name).length > 0),
+)

@@ -1,39 +1,46 @@
+import { MAX_RATING } from './limits.js'
 import { rankRecipes } from './ranking.js'
 import { findConflicts } from './restrictions.js'
 
 const RECENTLY_COOKED_MS = 3 * 24 * 60 * 60 * 1000
-const MAX_LOW_RATING = 2
-const MIN_HIGH_RATING = 4
+const NEUTRAL_RATING = 3
 
 function getRecentlyCookedIds(cookLogs, now) {
   const cutoffTimestamp = new Date(new Date(now).getTime() - RECENTLY_COOKED_MS).toISOString()
   return new Set(cookLogs.filter(log => log.finishedAt > cutoffTimestamp).map(log => log.recipeId))
 }
 
-/** Splits `recipes` into tiers, in dealing order. The taste ranking decides only within a tier. */
-function groupByTier(recipes, { mood, recentlyCookedIds }) {
-  const tiers = { moodFavorite: [], mood: [], favorite: [], other: [], lowRated: [], recentlyCooked: [] }
+/** Returns a number that is higher for a better pick. An unrated recipe counts as NEUTRAL_RATING. */
+function getPriority({ id, rating, moodTags }, { mood, recentlyCookedIds }) {
+  if (recentlyCookedIds.has(id)) return 0
+  const effectiveRating = rating || NEUTRAL_RATING
+  const hasMoodBonus = effectiveRating >= NEUTRAL_RATING && moodTags?.includes(mood)
+  return effectiveRating + (hasMoodBonus ? MAX_RATING : 0)
+}
+
+/** Splits `recipes` into groups of equal priority, highest first. */
+function groupByPriority(recipes, options) {
+  const groups = []
   for (const recipe of recipes) {
-    const isFavorite = recipe.rating >= MIN_HIGH_RATING
-    if (recentlyCookedIds.has(recipe.id)) tiers.recentlyCooked.push(recipe)
-    else if (recipe.rating > 0 && recipe.rating <= MAX_LOW_RATING) tiers.lowRated.push(recipe)
-    else if (recipe.moodTags?.includes(mood)) tiers[isFavorite ? 'moodFavorite' : 'mood'].push(recipe)
-    else tiers[isFavorite ? 'favorite' : 'other'].push(recipe)
+    const priority = getPriority(recipe, options)
+    groups[priority] ??= []
+    groups[priority].push(recipe)
   }
-  return Object.values(tiers).filter(tier => tier.length > 0)
+  return groups.filter(Boolean).reverse()
 }
 
 /**
  * Yields the saved and liked recipes of `recipeHistory` that conflict with no restriction, best first for `mood`.
- * A tier is ranked, and a recipe checked for conflicts, only when the caller reaches it.
+ * Mood and rating decide first, then the taste ranking, and recently cooked recipes come last.
+ * A group is ranked, and a recipe checked for conflicts, only when the caller reaches it.
  *
  * @param options.now The current time, as a Date, an ISO string or epoch milliseconds.
  */
 export function* getRecipePicks(recipeHistory, { mood, cookLogs = [], allergies = '', diets = [], pantryNames, now }) {
   const candidates = recipeHistory.filter(({ status }) => status === 'saved' || status === 'liked')
   const recentlyCookedIds = getRecentlyCookedIds(cookLogs, now)
-  for (const tier of groupByTier(candidates, { mood, recentlyCookedIds })) {
-    for (const recipe of rankRecipes(tier, { recipeHistory, mood, pantryNames })) {
+  for (const group of groupByPriority(candidates, { mood, recentlyCookedIds })) {
+    for (const recipe of rankRecipes(group, { recipeHistory, mood, pantryNames })) {
       if (findConflicts(recipe, { allergies, diets }).length === 0) yield recipe
     }
   }
