@@ -15,7 +15,7 @@ const FILLER_WORDS = createWordSet(`
   intolerance sensitive sensitivity anaphylaxis anaphylactic reaction react disease syndrome hive rash sick ill epipen
   avoid avoiding eat eating tolerate hate dislike want please thank free food product ingredient protein stuff thing kind
   type form trace family diet raw cooked fresh known son daughter kid child children wife husband partner friend mum mom dad
-  fine ok okay
+  fine ok okay based
 `)
 
 const DEFINITIONS_BY_ALIAS = new Map(

@@ -4,7 +4,7 @@ import { getIngredientKey } from './ingredientCatalog.js'
 /** Singular keywords that name the kind of dish, by illustration. */
 const DISH_KEYWORDS = {
   stew: `stew, soup, chowder, bisque, broth, casserole, goulash, tagine, gumbo, hotpot, hot pot, con carne, minestrone,
-    cassoulet, bourguignon, borscht, gazpacho, pozole, jjigae, coq au vin, bouillabaisse, bean chili`,
+    cassoulet, bourguignon, borscht, gazpacho, pozole, jjigae, coq au vin, bouillabaisse, bean chili, wot`,
   skillet: `skillet, paella, shakshuka, stir fry, traybake, tray bake, jambalaya, hash, gratin, ratatouille, moussaka,
     shepherd pie, cottage pie, fish pie`,
   curry: `curry, masala, korma, vindaloo, jalfrezi, madras, dal, rendang, rogan josh, saag, palak,
@@ -13,7 +13,7 @@ const DISH_KEYWORDS = {
   pasta: `pasta, spaghetti, linguine, tagliatelle, fettuccine, pappardelle, penne, rigatoni, fusilli, orzo, bucatini,
     orecchiette, ziti, macaroni, mac, lasagne, gnocchi, ravioli, tortellini, cannelloni, carbonara, bolognese,
     cacio e pepe`,
-  rice: 'fried rice, risotto, biryani, pilaf, pilau, nasi goreng, jollof, kedgeree',
+  rice: 'fried rice, risotto, biryani, pilaf, pilau, nasi goreng, jollof, kedgeree, tahdig',
   bowl: 'porridge, oatmeal, overnight oat, granola, muesli, congee, bibimbap, poke, smoothie bowl, chia pudding',
   salad: 'salad, slaw, coleslaw, tabbouleh, panzanella, fattoush, caprese',
   burger: 'burger, hamburger, cheeseburger, slider, sloppy joe',
@@ -33,7 +33,7 @@ const DISH_KEYWORDS = {
   fish: 'fish cake, fishcake, fish and chip, ceviche',
   bread: 'bread, toast, sourdough, bruschetta, brioche, cornbread',
   croissant: 'croissant, pain au chocolat',
-  pancakes: 'pancake, crepe, hotcake, blini, dutch baby',
+  pancakes: 'pancake, crepe, hotcake, blini, dutch baby, okonomiyaki, banh xeo',
   waffle: 'waffle',
   pie: 'pie, tart, tarte, quiche, galette, crumble, cobbler, strudel',
   cake: 'cake, cheesecake, shortcake, gateau, torte, tiramisu, pavlova, sponge',

@@ -1,5 +1,5 @@
 import { analyzeIngredientName } from './foodText/ingredientName.js'
-import { createWordSet, joinWords, tokenizeText } from './foodText/tokens.js'
+import { containsPhrase, createWordSet, joinWords, tokenizeText } from './foodText/tokens.js'
 import { CUT_WORDS, DESCRIPTORS, PORTION_WORDS } from './foodText/wordClasses.js'
 import { NEUTRAL_ILLUSTRATION } from './illustrations.js'
 import { memoizeByText } from './memoizeByText.js'
@@ -49,8 +49,10 @@ export const getIngredientKey = memoizeByText(name => joinWords(tokenizeText(nam
 export const getIngredientCategory = memoizeByText(name => {
   const { tokens, mainMatch } = analyzeIngredientName(name)
   const food = mainMatch?.food ?? UNKNOWN_FOOD
+  // A word within the catalog name, as in "sun-dried tomato", is already reflected in the food's category.
+  const modifiers = tokens.map(token => token.word).filter(word => !containsPhrase(mainMatch?.phrase ?? '', word))
   const rule = AISLE_RULES.find(
-    ({ words, appliesTo }) => tokens.some(({ word }) => words.includes(word)) && appliesTo(food),
+    ({ words, appliesTo }) => modifiers.some(word => words.includes(word)) && appliesTo(food),
   )
   return (rule ?? food).category
 })

@@ -3,26 +3,21 @@ import { findFoods } from './foodText/foodMatching.js'
 import { isUsedAsFood } from './foodText/homographs.js'
 import { analyzeIngredientName } from './foodText/ingredientName.js'
 import { findPhrases, getTokenCount, hasOverlap, selectLongestRanges } from './foodText/phrases.js'
-import { getReferencePhrases, isDefinite, isNewFood } from './foodText/shortReferences.js'
+import { getReferencePhrases, isDefinite, isNewFood, OPTIONAL_WORDS } from './foodText/shortReferences.js'
 import { createWordSet, joinWords, tokenizeText } from './foodText/tokens.js'
 import { DESCRIPTORS, PORTION_WORDS } from './foodText/wordClasses.js'
 import { memoizeByText } from './memoizeByText.js'
-
-/** Last words that a step may omit or add: "the sesame" for "sesame seeds", "the egg yolks" for "eggs". */
-const OPTIONAL_WORDS = createWordSet('seed powder flake paste sauce extract yolk white')
 
 /** Returns the short references to the ingredient `name`, with its synonyms and its name without an optional word. */
 const getMentionPhrases = memoizeByText(name => {
   const { mainMatch } = analyzeIngredientName(name)
   const phrases = [...getReferencePhrases(name), ...(mainMatch?.food.synonyms ?? [])]
-  const words = mainMatch?.phrase.split(' ') ?? []
-  if (words.length > 1 && OPTIONAL_WORDS.has(words.pop())) phrases.push(words.join(' '))
   return new Set(phrases.filter(phrase => !PORTION_WORDS.has(phrase) && !DESCRIPTORS.has(phrase)))
 })
 
 /** Returns whether `range` is a part of the name of a different food, as "butter" is of "peanut butter". */
 function isPartOfOtherFood(range, foodMatch, tokens) {
-  if (!foodMatch || getTokenCount(foodMatch) <= getTokenCount(range)) return false
+  if (!foodMatch || foodMatch.phrase === range.phrase || getTokenCount(foodMatch) <= getTokenCount(range)) return false
   const leadingTokens = tokens.slice(foodMatch.startIndex, range.startIndex)
   const trailingTokens = tokens.slice(range.endIndex, foodMatch.endIndex)
   return (

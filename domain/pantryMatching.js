@@ -16,9 +16,7 @@ const getProductKey = memoizeByText(name => {
     const index = tokens.indexOf(token)
     const match = matches.find(({ startIndex, endIndex }) => index >= startIndex && index < endIndex)
     if (!match) return isIdentifyingWord(token.word) ? [token.word] : []
-    // "Cheese" adds nothing to "cheddar cheese".
-    const isRedundant = matches.some(({ endIndex, food }) => endIndex === index && food.kind === match.phrase)
-    return index === match.startIndex && !isRedundant ? [match.food.name] : []
+    return index === match.startIndex ? [match.food.name] : []
   })
   if (words.length === 0) return getIngredientKey(name)
   return matches.length > 0 ? `${getIngredientCategory(name)}: ${words.join(' ')}` : words.join(' ')

@@ -15,7 +15,9 @@ export const CANNED_GOODS = {
     { illustration: 'corn', names: 'creamed corn = cream style corn, kernel corn' },
     {
       names: `artichoke heart, heart of palm = palm heart, bamboo shoot, water chestnut, pumpkin puree, puree,
-        roasted red pepper, roasted pepper, piquillo = piquillo pepper, pimento = pimiento, vine leaf = grape leaf`,
+        roasted red pepper = roasted red bell pepper, roasted pepper, piquillo = piquillo pepper, pimento = pimiento,
+        vine leaf = grape leaf, sun dried tomato = sundried tomato = sun blush tomato = sunblush tomato,
+        pumpkin pie filling`,
     },
     { illustration: 'chili', kind: 'chili', names: 'chipotle = chipotle pepper = chipotle chili, adobo sauce' },
     { contains: ['tree-nut'], illustration: 'chestnut', names: 'chestnut puree' },
@@ -28,8 +30,8 @@ export const CANNED_GOODS = {
     {
       contains: ['poultry', 'celery'],
       kind: 'stock',
-      names:
-        'chicken stock = chicken broth, chicken stock cube = chicken bouillon = chicken bouillon cube, chicken base',
+      names: `chicken stock = chicken broth, chicken stock cube = chicken bouillon = chicken bouillon cube,
+        chicken base`,
     },
     {
       contains: ['beef', 'celery'],
@@ -47,8 +49,8 @@ export const CANNED_GOODS = {
     { contains: ['wheat', 'celery'], names: 'minestrone' },
     {
       contains: ['dairy', 'wheat'],
-      names: `cream of mushroom, cream of tomato, cream of potato, cream of onion, cream of asparagus, cream of broccoli,
-        mushroom soup, tomato soup, cheese soup, cream soup, condensed soup`,
+      names: `cream of mushroom, cream of tomato, cream of potato, cream of onion, cream of asparagus,
+        cream of broccoli, mushroom soup, tomato soup, cheese soup, cream soup, condensed soup`,
     },
     { contains: ['dairy', 'wheat', 'poultry'], names: 'cream of chicken' },
     { contains: ['dairy', 'wheat', 'celery'], names: 'cream of celery, chowder' },

@@ -8,8 +8,8 @@ export const DRINKS = {
     { illustration: 'juice', names: 'juice, orange juice, apple juice, nectar, cordial, smoothie' },
     {
       illustration: 'soda',
-      names: `soda, soft drink, beverage, cola = coke = coca cola, pepsi, dr pepper, sprite, 7up, mountain dew, lemonade,
-        limeade, tonic = tonic water, ginger ale, ginger beer, root beer, cream soda`,
+      names: `soda, soft drink, beverage, cola = coke = coca cola, pepsi, dr pepper, sprite, 7up, mountain dew,
+        lemonade, limeade, tonic = tonic water, ginger ale, ginger beer, root beer, cream soda`,
     },
     {
       names: 'kombucha, grenadine, simple syrup = sugar syrup, sour mix, margarita mix, elderflower, verjus = verjuice',
@@ -17,8 +17,8 @@ export const DRINKS = {
     {
       illustration: 'coffee',
       kind: 'coffee',
-      names:
-        'coffee, coffee bean, espresso, espresso powder, instant coffee = coffee granule = coffee powder, cold brew',
+      names: `coffee, coffee bean, espresso, espresso powder, instant coffee = coffee granule = coffee powder,
+        cold brew`,
     },
     { contains: ['dairy'], illustration: 'coffee', kind: 'coffee', names: 'latte, cappuccino, mocha, macchiato' },
     {
@@ -38,14 +38,16 @@ export const DRINKS = {
       names: `wine, red wine, white wine, cabernet, merlot, pinot, shiraz = syrah, malbec, zinfandel, chianti, rioja,
         burgundy, bordeaux, beaujolais, barolo, chardonnay, sauvignon, riesling, muscadet, muscat, moscato, sauternes,
         champagne, prosecco, cava, sherry, cream sherry, fino, amontillado, oloroso, port, madeira, marsala, vermouth,
-        vin santo, lillet, dubonnet, sangria`,
+        vin santo, lillet, dubonnet, sangria, viognier, gewurztraminer, semillon, chenin blanc, albarino, chablis,
+        sancerre, soave, grenache, tempranillo, sangiovese, lambrusco, manzanilla sherry, pedro ximenez`,
     },
     { contains: ['alcohol', 'sulphite'], names: 'cider, perry' },
     {
       contains: ['alcohol', 'gluten'],
       illustration: 'beer',
       kind: 'beer',
-      names: 'beer, ale, lager, stout, porter, pilsner, ipa, guinness, hefeweizen, shandy',
+      names: `beer, ale, lager, stout, porter, pilsner, ipa, guinness, hefeweizen, shandy, bock, saison, lambic,
+        witbier, kvass`,
     },
     { contains: ['alcohol'], illustration: 'sake', names: 'sake, rice wine, soju, shochu' },
     {
@@ -56,12 +58,12 @@ export const DRINKS = {
     {
       contains: ['alcohol'],
       illustration: 'spirits',
-      names: `alcohol, liquor, liqueur, whisky, rye whisky, bourbon, scotch, brandy, cognac, armagnac, calvados, applejack,
-        rum, cachaca, vodka, gin, tequila, mezcal, pisco, grappa, kirsch, schnapps, aquavit, eau de vie, ouzo, pernod,
-        pastis, absinthe, sambuca, triple sec, cointreau, grand marnier, curacao, limoncello, campari, aperol, amaro,
-        fernet, cynar, chartreuse, benedictine, galliano, midori, chambord, st germain, pimm, malibu, kahlua, tia maria,
-        maraschino, creme de cassis = cassis, creme de menthe, creme de cacao, creme de violette, creme de mure,
-        bitters, angostura`,
+      names: `alcohol, liquor, liqueur, whisky, rye whisky, bourbon, scotch, brandy, cognac, armagnac, calvados,
+        applejack, rum, cachaca, vodka, gin, tequila, mezcal, pisco, grappa, kirsch, schnapps, aquavit, eau de vie,
+        ouzo, pernod, pastis, absinthe, sambuca, triple sec, cointreau, grand marnier, curacao, limoncello, campari,
+        aperol, amaro, fernet, cynar, chartreuse, benedictine, galliano, midori, chambord, st germain, pimm, malibu,
+        kahlua, tia maria, maraschino, creme de cassis = cassis, creme de menthe, creme de cacao, creme de violette,
+        creme de mure, bitters, angostura`,
     },
     {
       contains: ['alcohol', 'tree-nut'],

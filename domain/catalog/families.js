@@ -76,6 +76,7 @@ export const FOOD_FAMILIES = [
     members: 'tomato, potato, aubergine, bell pepper, chili, paprika, pimenton, pimento, piquillo, tomatillo, goji',
     examples: ['tomatoes', 'potatoes', 'peppers'],
   },
+  { label: 'spicy food', aliases: 'spicy', members: 'chili', examples: ['chillies', 'harissa', 'hot sauce'] },
   {
     label: 'alliums',
     aliases: 'allium',
@@ -85,7 +86,7 @@ export const FOOD_FAMILIES = [
   {
     label: 'legumes',
     aliases: 'legume, pulse',
-    members: 'bean, lentil, pea, chickpea, peanut, soy, tofu, tempeh, edamame, miso, tamari, lupin',
+    members: 'bean, lentil, pea, chickpea, peanut, soy, soybean, tofu, tempeh, edamame, miso, tamari, lupin',
     examples: ['beans', 'lentils', 'peanuts'],
   },
   {

@@ -31,7 +31,8 @@ export const FRUIT = {
         apricot, plum, damson, greengage, pluot, fig, quince, persimmon = sharon fruit, rhubarb, plantain,
         pomegranate = pomegranate seed = pomegranate aril, passion fruit = passionfruit, papaya = pawpaw, guava,
         lychee = litchi, longan, rambutan, mangosteen, dragon fruit = dragonfruit = pitaya, star fruit = carambola,
-        durian, soursop, custard apple = cherimoya, prickly pear, physalis, feijoa, loquat, tamarillo`,
+        durian, soursop, custard apple = cherimoya, prickly pear, physalis, feijoa, loquat, tamarillo, medlar, sloe,
+        rose hip = rosehip, sapodilla, mamey, lucuma, citron, tangelo, ugli, sudachi, mirabelle, muscadine`,
     },
   ],
   'dry-goods': [

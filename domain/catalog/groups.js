@@ -8,7 +8,7 @@ export const PARENT_GROUPS = {
   poultry: 'meat',
 }
 
-const NON_VEGETARIAN_GROUPS = ['meat', 'fish', 'crustacean', 'mollusc', 'slaughter-byproduct']
+const NON_VEGETARIAN_GROUPS = ['meat', 'fish', 'crustacean', 'mollusc', 'slaughter-byproduct', 'animal-rennet']
 
 /** The groups that each of DIETS excludes. */
 export const DIET_GROUPS = {

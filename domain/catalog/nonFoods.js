@@ -1,10 +1,11 @@
 export const NON_FOODS = {
   other: [
     {
-      names: `foil, parchment = baking paper, greaseproof, wax paper, cling film = plastic wrap, kitchen roll = paper towel,
-        toilet roll = toilet paper = loo roll, skewer, toothpick = cocktail stick, twine, cheesecloth = cheese cloth,
-        muslin, napkin, tissue, soap, detergent, shampoo, toothpaste, bleach, washing powder, bin bag, sandwich bag,
-        hand cream, sun cream, shaving cream, wood chip, charcoal, baking bean, pie weight, lolly stick = popsicle stick`,
+      names: `foil, parchment = baking paper, greaseproof, wax paper, cling film = plastic wrap,
+        kitchen roll = paper towel, toilet roll = toilet paper = loo roll, skewer, toothpick = cocktail stick, twine,
+        cheesecloth = cheese cloth, muslin, napkin, tissue, soap, detergent, shampoo, toothpaste, bleach,
+        washing powder, bin bag, sandwich bag, hand cream, sun cream, shaving cream, wood chip, charcoal, baking bean,
+        pie weight, lolly stick = popsicle stick`,
     },
     // Equipment that is named after a food. Listing it keeps "fish slice" in a step from matching fish.
     {

@@ -5,8 +5,9 @@ export const SNACKS = {
     {
       contains: ['tree-nut'],
       kind: 'nut',
-      names: `almond, marcona, walnut, pecan, cashew, pistachio, hazelnut = filbert = cobnut, macadamia, brazil nut = brazil,
-        pine nut = pinenut = pignoli = pine kernel = pinon, candlenut, hickory nut, pili nut, tree nut`,
+      names: `almond, marcona, walnut, pecan, cashew, pistachio, hazelnut = filbert = cobnut, macadamia,
+        brazil nut = brazil, pine nut = pinenut = pignoli = pine kernel = pinon, candlenut, hickory nut, pili nut,
+        tree nut`,
     },
     { contains: ['tree-nut', 'peanut'], names: 'nut = mixed nut = nutmeat, trail mix, brittle, nut roast' },
     {
@@ -19,19 +20,23 @@ export const SNACKS = {
     { illustration: 'popcorn', names: 'popcorn' },
     { contains: ['wheat'], illustration: 'pretzel', names: 'pretzel' },
     {
-      names: `snack, crisps = potato chip, chip, tortilla chip = corn chip = corn tortilla chip = nacho, frito, corn nut,
-        rice cake, rice cracker, poppadom = papadum = pappadam = papad, tiger nut, mochi`,
+      names: `snack, crisps = potato chip, chip, tortilla chip = corn chip = corn tortilla chip = nacho, frito,
+        corn nut, rice cake, rice cracker, poppadom = papadum = pappadam = papad, tiger nut, mochi`,
     },
     { contains: ['dairy'], names: 'dorito, cheeto, wotsit' },
     { contains: ['crustacean'], names: 'prawn cracker = shrimp chip = krupuk' },
-    { contains: ['peanut', 'tree-nut', 'wheat'], names: 'bombay mix, chex mix, granola bar = cereal bar' },
+    {
+      contains: ['peanut', 'tree-nut', 'wheat'],
+      names: 'bombay mix, chex mix, granola bar = cereal bar, nutter butter',
+    },
     { contains: ['gluten'], names: 'oatcake, ryvita' },
     { contains: ['gluten', 'dairy'], names: 'flapjack' },
     {
       contains: ['wheat'],
       kind: 'cracker',
       names: `cracker, saltine, oyster cracker, cream cracker, water biscuit, ritz, triscuit, crispbread, melba toast,
-        matzo = matzoh = matzah, breadstick = grissini, taralli, pita chip, pringle`,
+        matzo = matzoh = matzah, breadstick = grissini, taralli, pita chip, pringle, wheat thin, bagel chip, lavosh,
+        rye crisp`,
     },
     { contains: ['wheat', 'insect-product'], kind: 'cracker', names: 'graham = graham cracker = graham cracker crumb' },
     {
@@ -45,7 +50,8 @@ export const SNACKS = {
       illustration: 'cookie',
       kind: 'biscuit',
       names: `biscuit, digestive, hobnob, rich tea, shortbread, custard cream, bourbon biscuit,
-        gingersnap = ginger snap = ginger nut = gingernut`,
+        gingersnap = ginger snap = ginger nut = gingernut, jaffa cake, jammie dodger, garibaldi, tim tam, petit beurre,
+        alfajor, cheez it, goldfish, fig newton, jam tart, pop tart, treacle tart`,
     },
     {
       contains: ['wheat', 'dairy', 'egg'],
@@ -64,12 +70,16 @@ export const SNACKS = {
       illustration: 'candy',
       names: 'gummy = gummi, jelly bean, wine gum, haribo, candy corn',
     },
-    { contains: ['dairy'], illustration: 'candy', names: 'toffee, fudge' },
+    {
+      contains: ['dairy'],
+      illustration: 'candy',
+      names: 'toffee, fudge, barfi = burfi, peda, rasgulla, werther, tootsie roll',
+    },
     {
       contains: ['dairy', 'soy'],
       illustration: 'chocolate',
-      names: `chocolate bar, candy bar, chocolate truffle, chocolate egg = mini egg = easter egg, hershey, cadbury, rolo,
-        m and m = m and ms, after eight, milk dud`,
+      names: `chocolate bar, candy bar, chocolate truffle, chocolate egg = mini egg = easter egg, hershey, cadbury,
+        rolo, m and m = m and ms, after eight, milk dud`,
     },
     {
       contains: ['dairy', 'soy', 'wheat'],

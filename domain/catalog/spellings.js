@@ -1,6 +1,6 @@
-/** Alternative spellings, by the spelling that the catalog uses. */
+/** Alternative spellings and common misspellings, by the spelling that the catalog uses. */
 export const SPELLING_VARIANTS = {
-  chili: ['chilli', 'chile', 'chillies', 'chilies', 'chillis', 'chilly'],
+  chili: ['chilli', 'chile', 'chillies', 'chilies', 'chillis'],
   coloring: ['colouring'],
   dal: ['dhal', 'dahl', 'daal'],
   doughnut: ['donut'],
@@ -11,10 +11,14 @@ export const SPELLING_VARIANTS = {
   hummus: ['houmous', 'hummous', 'hommus', 'humous'],
   lasagne: ['lasagna'],
   licorice: ['liquorice'],
+  mayonnaise: ['mayonaise'],
+  mozzarella: ['mozarella', 'mozzarela'],
   omelette: ['omelet'],
+  parmesan: ['parmesean', 'parmasan'],
   pita: ['pitta'],
   soy: ['soya'],
   sulphite: ['sulfite'],
   whisky: ['whiskey'],
+  worcestershire: ['worchestershire', 'worcestshire', 'worchester'],
   yogurt: ['yoghurt', 'yogourt'],
 }

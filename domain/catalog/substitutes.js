@@ -16,13 +16,13 @@ export const SUBSTITUTES = [
     bases: 'cashew soy tofu',
   },
   { replaces: ['dairy'], products: ['yogurt'], bases: 'almond oat' },
-  { replaces: ['dairy'], products: ['butter'], bases: 'macadamia pistachio seed sesame shea soy' },
+  { replaces: ['dairy'], products: ['butter'], bases: 'macadamia pistachio seed sesame shea' },
   {
     replaces: ['gluten'],
     products: ['flour'],
     bases: `almond amaranth arrowroot banana bean buckwheat cashew cassava chestnut coconut corn flax flaxseed garbanzo
       hazelnut hemp lentil lupin maize manioc masa millet nut pea peanut pecan pistachio plantain potato quinoa rice
-      sorghum soy tapioca teff walnut yuca`,
+      sorghum tapioca teff walnut yuca`,
   },
   {
     replaces: ['gluten', 'egg'],

@@ -55,7 +55,8 @@ export const VEGETABLES = {
       names: `mushroom = button mushroom = white mushroom, chestnut mushroom = cremini = crimini = baby bella,
         portobello = portabella = portabello, shiitake = shitake, oyster mushroom, king oyster = king oyster mushroom,
         porcini = cep, chanterelle = girolle, morel, enoki, maitake = hen of the wood, shimeji, wood ear, matsutake,
-        lobster mushroom, chicken of the wood, lion mane`,
+        lobster mushroom, chicken of the wood, lion mane, black trumpet, king trumpet, nameko, hedgehog mushroom,
+        beech mushroom, huitlacoche`,
     },
     {
       illustration: 'greens',
@@ -78,7 +79,7 @@ export const VEGETABLES = {
     },
     {
       contains: ['celery'],
-      names: `celery = rib celery = rib of celery, celeriac = celery root, mirepoix = soffritto, soup greens`,
+      names: 'celery = rib celery = rib of celery, celeriac = celery root, mirepoix = soffritto, soup greens',
     },
     {
       names: `vegetable = veg = veggie, stir fry mix, coleslaw mix = slaw mix, crudite, asparagus, cauliflower,
@@ -88,7 +89,10 @@ export const VEGETABLES = {
         broad bean = fava bean = fava, beetroot = beet, radish, daikon = mooli, turnip, swede = rutabaga, parsnip,
         salsify, burdock, jicama, taro, yam, cassava = yuca = manioc, lotus root, galangal, turmeric root,
         horseradish root, tomatillo, samphire, fiddlehead, nopal, cactus, aloe, banana leaf, banana blossom,
-        garlic scape, truffle, black truffle, white truffle, edible flower, squash blossom, pico de gallo`,
+        garlic scape, truffle, black truffle, white truffle, edible flower, squash blossom, pico de gallo, celtuce,
+        gobo, eddo, malanga, yautia, boniato, ube, breadfruit, oca, crosne, agretti, puntarelle, sea bean,
+        water spinach, moringa, molokhia, karela, lauki, tindora, luffa, myoga, fingerroot, nasturtium,
+        wheatgrass = wheat grass, zucchini flower = courgette flower`,
     },
     {
       kind: 'squash',

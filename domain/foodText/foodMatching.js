@@ -1,5 +1,6 @@
 import { isWithinGroups } from '../catalog/groups.js'
 import { SUBSTITUTES } from '../catalog/substitutes.js'
+import { memoizeByText } from '../memoizeByText.js'
 import { getCatalogIndex, getFood } from './catalogIndex.js'
 import { findPhrases, selectLongestRanges } from './phrases.js'
 import { createWordSet, getAdjacentWord } from './tokens.js'
@@ -12,6 +13,27 @@ const PLANTS_WITH_CUTS = createWordSet(`
   artichoke aubergine bean beetroot cabbage cauliflower celeriac celery chard chickpea coconut corn jackfruit kale lentil
   lettuce mushroom nut quorn seitan soy squash tempeh tofu vegetable
 `)
+
+/** Names that identify a food only when they end a text that names no other: "skinless fillets", but not "dark roast coffee". */
+const FALLBACK_NAMES = createWordSet('fillet bone roast joint fat')
+
+const FOOD_SUFFIXES = ['fish', 'wurst', 'burger', 'bread', 'cake', 'cheese', 'berry']
+const NON_FOOD_COMPOUNDS = createWordSet('selfish unselfish standoffish')
+
+const getFoodSuffix = memoizeByText(word => {
+  if (getCatalogIndex().vocabulary.has(word) || NON_FOOD_COMPOUNDS.has(word)) return ''
+  return FOOD_SUFFIXES.find(suffix => word.endsWith(suffix)) ?? ''
+})
+
+/** Returns the ranges of unlisted words that end in a food, such as "lionfish" and "bierwurst". */
+function findCompoundWords(tokens) {
+  const ranges = []
+  tokens.forEach(({ word }, index) => {
+    const phrase = getFoodSuffix(word)
+    if (phrase) ranges.push({ phrase, startIndex: index, endIndex: index + 1 })
+  })
+  return ranges
+}
 
 /** Returns the ranges whose last word is elided before "or", such as "oyster" in "oyster or shiitake mushrooms". */
 function findElidedPhrases(tokens) {
@@ -33,6 +55,10 @@ function createMatch({ phrase, startIndex, endIndex }, tokens) {
   return { phrase, startIndex, endIndex, food, groups: food.contains }
 }
 
+function isAdjacent(previousMatch, match, tokens) {
+  return previousMatch?.endIndex === match.startIndex && getAdjacentWord(tokens, match.startIndex, -1) !== ''
+}
+
 function hasCuts({ category, name, kind }) {
   return category === 'meat-fish' || kind === 'fish' || PLANTS_WITH_CUTS.has(name) || PLANTS_WITH_CUTS.has(kind)
 }
@@ -45,8 +71,21 @@ function isPartOfAdjacentFood(matches, matchIndex, tokens) {
   const nextWord = getAdjacentWord(tokens, startIndex, 1)
   if (nextWord === 'of' && nextMatch?.startIndex === endIndex + 1) return hasCuts(nextMatch.food)
   if (nextWord === 'removed') return Boolean(previousMatch)
-  const isAdjacent = previousMatch?.endIndex === startIndex && getAdjacentWord(tokens, startIndex, -1) !== ''
-  return isAdjacent && hasCuts(previousMatch.food)
+  return isAdjacent(previousMatch, matches[matchIndex], tokens) && hasCuts(previousMatch.food)
+}
+
+/** Joins each food with a following word that only repeats its kind, so that "pecan nuts" are not also mixed nuts. */
+function mergeKindWords(matches, tokens) {
+  const mergedMatches = []
+  for (const match of matches) {
+    const previousMatch = mergedMatches[mergedMatches.length - 1]
+    if (isAdjacent(previousMatch, match, tokens) && previousMatch.food.kind === match.phrase) {
+      previousMatch.endIndex = match.endIndex
+    } else {
+      mergedMatches.push(match)
+    }
+  }
+  return mergedMatches
 }
 
 /** Returns `match` without `removedGroups` and their descendants. */
@@ -70,8 +109,18 @@ function applySubstituteRules(match, tokens) {
  */
 export function findFoods(tokens) {
   const { foodsByName, vocabulary } = getCatalogIndex()
-  return selectLongestRanges([...findElidedPhrases(tokens), ...findPhrases(tokens, foodsByName, vocabulary)])
+  const ranges = [
+    ...findElidedPhrases(tokens),
+    ...findPhrases(tokens, foodsByName, vocabulary),
+    ...findCompoundWords(tokens),
+  ]
+  const matches = selectLongestRanges(ranges)
+    .filter(
+      ({ phrase, endIndex }) =>
+        !FALLBACK_NAMES.has(phrase) || (ranges.length === 1 && !getAdjacentWord(tokens, endIndex - 1, 1)),
+    )
     .map(range => createMatch(range, tokens))
-    .filter((_, index, matches) => !isPartOfAdjacentFood(matches, index, tokens))
+  return mergeKindWords(matches, tokens)
+    .filter((_, index, mergedMatches) => !isPartOfAdjacentFood(mergedMatches, index, tokens))
     .map(match => applySubstituteRules(match, tokens))
 }

@@ -42,7 +42,9 @@ const QUALIFIER_GROUPS = new Map(
 )
 const QUALIFIER_VOCABULARY = createWordSet([...QUALIFIER_GROUPS.keys()].join(' '))
 
-/** Words after which "free" is not a qualifier, as in "eggs free range". */
+const NEGATIONS = createWordSet('non not')
+
+/** Words before which "free" is not a qualifier, as in "eggs free range". */
 const FREE_COMPLEMENTS = createWordSet('range run of from')
 
 /** Words besides DESCRIPTORS that may separate a qualifier from its food. */
@@ -54,6 +56,7 @@ const MODIFIERS = createWordSet(
 export function findQualifiers(tokens) {
   return selectLongestRanges(findPhrases(tokens, QUALIFIER_GROUPS, QUALIFIER_VOCABULARY))
     .filter(({ endIndex }) => !FREE_COMPLEMENTS.has(getAdjacentWord(tokens, endIndex - 1, 1)))
+    .filter(({ startIndex }) => !NEGATIONS.has(getAdjacentWord(tokens, startIndex, -1)))
     .map(range => ({ ...range, removedGroups: QUALIFIER_GROUPS.get(range.phrase) }))
 }
 

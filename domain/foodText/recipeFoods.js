@@ -13,14 +13,20 @@ const DISH_WORDS = createWordSet(`
   cheesecake cupcake muffin brownie blondie cookie biscuit shortbread flapjack scone pancake crepe waffle doughnut pie
   galette quiche tarte torte crumble cobbler pudding custard mousse fudge porridge granola fritter croquette latke
   falafel dumpling gyoza empanada samosa tempura katsu schnitzel burger meatball meatloaf kofta kebab shawarma gyro
-  carnitas steak bolognese ragu chowder bisque minestrone gravy latte milkshake
+  carnitas steak bolognese ragu chowder bisque minestrone gravy latte milkshake soup broth focaccia brulee
 `)
 
 /** Catalog names that in a sentence usually mean a mixture in progress, a part of a listed food, or no food at all. */
 const WORDS_IGNORED_IN_SENTENCES = createWordSet(`
   dough batter crust crumb patty roux curd caramel icing frosting sponge stuffing dripping brittle wafer breaded battered
   heart rib leg wing breast thigh shoulder neck cheek belly shin knuckle tongue brain chop cutlet chuck game horse
-  squirrel buffalo smelt perch frank brat uni stout ramp
+  squirrel buffalo smelt perch frank brat uni stout ramp fillet bone roast joint fat dab elbow teal
+`)
+
+/** What a cook makes from the ingredients. "The rolls" in a step are not a further food, but "serve with rolls" is. */
+const RESULT_WORDS = createWordSet(`
+  roll wrap sandwich toast loaf flatbread cake pancake cookie fritter dumpling burger meatball steak broth gravy custard
+  vinaigrette
 `)
 
 /** Words that may accompany a qualifier in a clause of its own, as in "certified gluten-free". */
@@ -93,13 +99,14 @@ export function analyzeRecipe({ title = '', ingredients = [], steps = [] }) {
       .map(token => token.word)
       .filter(word => DISH_WORDS.has(word)),
   )
-  const titlePhrases = new Set(titlePassage.matches.map(match => match.phrase))
+  const isResult = ({ phrase }) =>
+    RESULT_WORDS.has(phrase) || titlePassage.matches.some(match => match.phrase === phrase)
   const stepPassages = steps.map(step => {
     const { text, tokens, matches } = analyzeText(step.text, titleDishWords, ingredients)
     return {
       text,
       tokens,
-      matches: matches.filter(match => !(titlePhrases.has(match.phrase) && isDefinite(match, tokens))),
+      matches: matches.filter(match => !(isResult(match) && isDefinite(match, tokens))),
     }
   })
   return [...ingredients.flatMap(analyzeIngredient), titlePassage, ...stepPassages]

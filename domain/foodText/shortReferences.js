@@ -7,6 +7,9 @@ const DEFINITE_WORDS = createWordSet('the your this that each remaining reserved
 const CONTRAST_WORDS = createWordSet('or regular real normal ordinary dairy')
 const INTRODUCING_WORDS = createWordSet('with of some little')
 
+/** Last words that a step may omit or add: "the soy" for "soy sauce", "the egg yolks" for "eggs". */
+export const OPTIONAL_WORDS = createWordSet('seed powder flake paste sauce extract yolk white')
+
 /**
  * Returns the Set of phrases by which a step may refer to the ingredient `name`: the endings of the name ("milk" for
  * "oat milk"), the foods in it ("chicken" for "chicken thighs") and its kind ("pasta" for "penne").
@@ -18,6 +21,8 @@ export const getReferencePhrases = memoizeByText(name => {
     if (match.startIndex <= mainMatch.startIndex) phrases.add(match.phrase)
   }
   if (mainMatch?.food.kind) phrases.add(mainMatch.food.kind)
+  const words = mainMatch?.phrase.split(' ') ?? []
+  if (words.length > 1 && OPTIONAL_WORDS.has(words.pop())) phrases.add(words.join(' '))
   return phrases
 })
 
