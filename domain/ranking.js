@@ -19,8 +19,9 @@ export function rankRecipes(recipes, { recipeHistory = [], mood, pantryNames } =
 
   function getScore(recipe) {
     let score = PANTRY_WEIGHT * getPantryCoverage(recipe)
-    for (const feature of getRecipeFeatures(recipe)) {
-      const affinity = affinities.get(feature)
+    const features = getRecipeFeatures(recipe)
+    for (let index = 0; index < features.length; index++) {
+      const affinity = affinities.get(features[index])
       // The cube keeps the sign and lets one clear preference outweigh many coincidences.
       if (affinity) score += affinity * affinity * affinity
     }

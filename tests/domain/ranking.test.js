@@ -21,12 +21,7 @@ const FEATURE_CASES = [
   ['short time', { totalMinutes: 15 }, { totalMinutes: 10 }, { totalMinutes: 90 }],
   ['long time', { totalMinutes: 120 }, { totalMinutes: 90 }, { totalMinutes: 10 }],
   ['difficulty', { difficulty: 3 }, { difficulty: 3 }, { difficulty: 1 }],
-  [
-    'use of meat',
-    { ingredients: [{ name: 'pork', category: 'meat-fish' }] },
-    { ingredients: [{ name: 'lamb', category: 'meat-fish' }] },
-    { foods: ['leek'] },
-  ],
+  ['use of meat', { foods: ['pork'] }, { foods: ['lamb'] }, { foods: ['leek'] }],
 ]
 
 describe('rankRecipes', () => {
