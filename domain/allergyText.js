@@ -7,7 +7,7 @@ import { createWordSet, getAdjacentWord, joinWords, tokenizeText } from './foodT
 import { memoizeByText } from './memoizeByText.js'
 
 const FILLER_WORDS = createWordSet(`
-  i im ive me my we our us he she his her they their it its is am are was be been has have had get got give make do doe does
+  i im ive me my we our us he she his her they their it its is am are was be been has have had get got give make do
   dont doesnt cant cannot can not no non none nothing nope nil na n a an the and or nor but also plus with without to of
   from for in on at as by if so that this these those all any anything every everything some other both etc eg e g like such
   including include containing contain especially except only just very really quite slightly bit too highly severe
@@ -28,7 +28,8 @@ const ALIAS_WORDS = createWordSet([...DEFINITIONS_BY_ALIAS.keys()].join(' '))
 /** Filler words that are often misspelled. */
 const CORRECTED_FILLER_WORDS = ['allergy', 'allergic', 'intolerant', 'intolerance']
 
-const isFillerWord = word => FILLER_WORDS.has(word) || /^(\d+|[a-z]?)$/.test(word)
+// The tokenizer removes a final "s", also from "has" and "its".
+const isFillerWord = word => FILLER_WORDS.has(word) || FILLER_WORDS.has(`${word}s`) || /^(\d+|[a-z]?)$/.test(word)
 
 function correctSpelling(token) {
   const { word } = token

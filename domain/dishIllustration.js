@@ -51,14 +51,18 @@ const DISH_KEYWORDS = {
   'ice-cream': 'ice cream, gelato, sorbet, sundae, affogato, semifreddo, granita',
 }
 
-/** Singular keywords that name a main ingredient, by illustration. They apply when no kind of dish is named. */
-const INGREDIENT_KEYWORDS = {
+/** Singular keywords that name a meat or fish, by illustration. They apply when no kind of dish is named. */
+const PROTEIN_KEYWORDS = {
   steak: 'steak, beef, sirloin, ribeye, brisket, lamb, venison, pork chop',
   chicken: 'chicken, turkey, duck, drumstick',
   ribs: 'rib, pork, shank',
   fish: 'fish, salmon, cod, tuna, trout, haddock, mackerel, bass, halibut, sardine, tuna steak, salmon steak',
   shrimp: 'shrimp, prawn, scampi',
   skillet: 'cauliflower steak, cabbage steak, tofu steak',
+}
+
+/** Singular keywords that name any other main ingredient, by illustration. They apply last. */
+const INGREDIENT_KEYWORDS = {
   potato: 'potato, mash, spud',
   'sweet-potato': 'sweet potato, yam',
   rice: 'rice',
@@ -92,8 +96,10 @@ function findIllustration(titleKey, keywordsByIllustration) {
 export function getDishIllustration(title) {
   const titleKey = getIngredientKey(title)
   for (const key of [titleKey.replace(SIDE_DISH_SUFFIX, ''), titleKey]) {
-    const illustration = findIllustration(key, DISH_KEYWORDS) ?? findIllustration(key, INGREDIENT_KEYWORDS)
-    if (illustration) return illustration
+    for (const keywords of [DISH_KEYWORDS, PROTEIN_KEYWORDS, INGREDIENT_KEYWORDS]) {
+      const illustration = findIllustration(key, keywords)
+      if (illustration) return illustration
+    }
   }
   return DEFAULT_DISH_ILLUSTRATION
 }

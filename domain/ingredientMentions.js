@@ -1,4 +1,3 @@
-import { getFood } from './foodText/catalogIndex.js'
 import { findFoods } from './foodText/foodMatching.js'
 import { isUsedAsFood } from './foodText/homographs.js'
 import { analyzeIngredientName } from './foodText/ingredientName.js'
@@ -7,6 +6,10 @@ import { getReferencePhrases, isDefinite, isNewFood, OPTIONAL_WORDS } from './fo
 import { createWordSet, joinWords, tokenizeText } from './foodText/tokens.js'
 import { DESCRIPTORS, PORTION_WORDS } from './foodText/wordClasses.js'
 import { memoizeByText } from './memoizeByText.js'
+
+const SEASONING_CUES = createWordSet('salt season grind grinding pinch')
+const VEGETABLE_CUES = createWordSet('slice dice chop cut deseed halve fry saute soften roast char')
+const CUE_WORD_COUNT = 6
 
 /** Returns the short references to the ingredient `name`, with its synonyms and its name without an optional word. */
 const getMentionPhrases = memoizeByText(name => {
@@ -34,12 +37,20 @@ function getRank(phrase, food, name) {
   return mainMatch?.food.category === food?.category ? 2 : 3
 }
 
+/** Returns the aisle that the words before the singular "pepper" at `range` imply, or undefined. */
+function getPepperCategory(range, tokens) {
+  const previousTokens = tokens.slice(Math.max(0, range.startIndex - CUE_WORD_COUNT), range.startIndex)
+  if (previousTokens.some(({ word }) => SEASONING_CUES.has(word))) return 'spices'
+  if (previousTokens.some(({ word }) => VEGETABLE_CUES.has(word))) return 'produce'
+  return isDefinite(range, tokens) ? undefined : 'spices'
+}
+
 function findReferencedIngredient(range, foodMatch, tokens, ingredients) {
   const food = foodMatch?.phrase === range.phrase ? foodMatch.food : undefined
-  const isSeasoning = food === getFood('black pepper') && !isDefinite(range, tokens)
+  const category = range.phrase === 'pepper' && food?.name === 'black pepper' && getPepperCategory(range, tokens)
   return ingredients
     .filter(({ name }) => getMentionPhrases(name).has(range.phrase) && !(food && isNewFood(foodMatch, tokens, name)))
-    .filter(({ name }) => !isSeasoning || analyzeIngredientName(name).mainMatch?.food.category === 'spices')
+    .filter(({ name }) => !category || analyzeIngredientName(name).mainMatch?.food.category === category)
     .sort((a, b) => getRank(range.phrase, food, a.name) - getRank(range.phrase, food, b.name))[0]
 }
 

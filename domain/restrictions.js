@@ -21,18 +21,24 @@ const getAllergyRestrictions = memoizeByText(text => parseAllergies(text).map(cr
 
 const getDietRestriction = diet => createRestriction({ label: diet, groups: DIET_GROUPS[diet] })
 
-/** Returns the foods of `passage` that `restriction` excludes, in the recipe's own words. */
-function findExcludedFoods({ text, tokens, matches, isIngredientName }, { isExcluded, typedPhrases }) {
-  const ranges = matches.filter(isExcluded)
-  if (typedPhrases.size > 0) ranges.push(...selectLongestRanges(findPhrases(tokens, typedPhrases)))
-  return ranges.map(({ startIndex, endIndex }) =>
-    isIngredientName ? text.trim() : text.slice(tokens[startIndex].start, tokens[endIndex - 1].end).toLowerCase(),
-  )
+function getFoodText({ text, tokens, isIngredientName }, { startIndex, endIndex }) {
+  return isIngredientName ? text.trim() : text.slice(tokens[startIndex].start, tokens[endIndex - 1].end).toLowerCase()
+}
+
+/** Returns the foods in `passages` that a restriction excludes, in the recipe's own words. */
+function findExcludedFoods(passages, { isExcluded, typedPhrases }) {
+  const foods = []
+  for (const passage of passages) {
+    const ranges = passage.matches.filter(isExcluded)
+    if (typedPhrases.size > 0) ranges.push(...selectLongestRanges(findPhrases(passage.tokens, typedPhrases)))
+    if (ranges.length > 0) foods.push(...ranges.map(range => getFoodText(passage, range)))
+  }
+  return foods
 }
 
 function findRestrictionConflicts(passages, restriction) {
   const conflicts = []
-  for (const food of passages.flatMap(passage => findExcludedFoods(passage, restriction))) {
+  for (const food of findExcludedFoods(passages, restriction)) {
     const isDuplicate = conflicts.some(conflict =>
       containsPhrase(getIngredientKey(conflict.food), getIngredientKey(food)),
     )

@@ -5,7 +5,7 @@
 export const DERIVED_FOODS = {
   almond: `marcona, marzipan, frangipane, amaretti, amaretto, disaronno, macaron, macaroon, bakewell, battenberg, financier,
     friand, stollen, biscotti, orgeat, romesco, ajo blanco, toblerone`,
-  anchovy: 'worcestershire, caesar, tapenade, puttanesca, bagna cauda, green goddess, colatura, boquerone',
+  anchovy: 'worcestershire sauce, caesar, tapenade, puttanesca, bagna cauda, green goddess, colatura, boquerone',
   apple: 'cider, calvados',
   avocado: 'guacamole',
   barley: 'malt, malted, beer, miso',
@@ -33,7 +33,7 @@ export const DERIVED_FOODS = {
   pistachio: 'mortadella, kulfi, halva',
   plum: 'prune, damson, greengage',
   potato: 'fries, crisps, gnocchi, hash brown, tater tot, latke',
-  prawn: 'scampi, sambal, xo sauce, kimchi, red curry paste, green curry paste, thai curry paste, laksa paste',
+  prawn: 'langoustine, sambal, xo sauce, kimchi, red curry paste, green curry paste, thai curry paste, laksa paste',
   rice: 'mochi, mochiko, sake, mirin, poha, tteok',
   tomato: 'ketchup, marinara, pasta sauce, pizza sauce, salsa, pico de gallo, bolognese, barbecue sauce, gazpacho',
   walnut: 'muhammara, nocino, carrot cake',
@@ -86,7 +86,7 @@ export const FOOD_FAMILIES = [
   {
     label: 'legumes',
     aliases: 'legume, pulse',
-    members: 'bean, lentil, pea, chickpea, peanut, soy, soybean, tofu, tempeh, edamame, miso, tamari, lupin',
+    members: 'bean, lentil, pea, chickpea, peanut, soy sauce, soybean, tofu, tempeh, edamame, miso, tamari, lupin',
     examples: ['beans', 'lentils', 'peanuts'],
   },
   {

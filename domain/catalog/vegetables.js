@@ -7,7 +7,10 @@ export const VEGETABLES = {
         vidalia, pearl onion = pickling onion, cipollini`,
     },
     { names: 'spring onion = scallion = green onion = salad onion, shallot = eschalot = banana shallot, leek, ramp' },
-    { illustration: 'garlic', names: 'garlic = garlic clove, black garlic, green garlic' },
+    {
+      illustration: 'garlic',
+      names: 'garlic = garlic clove = clove garlic = clove of garlic, black garlic, green garlic',
+    },
     {
       illustration: 'tomato',
       kind: 'tomato',

@@ -4,7 +4,7 @@ let catalogIndex = null
 
 /** Returns the items of the comma-separated `list`. */
 export function splitList(list) {
-  return list ? list.split(',').map(item => item.trim()) : []
+  return list ? list.split(/,\s+/) : []
 }
 
 function buildCatalogIndex() {
@@ -12,7 +12,7 @@ function buildCatalogIndex() {
   for (const [category, entries] of CATALOG_SECTIONS.flatMap(section => Object.entries(section))) {
     for (const { names, contains = [], illustration, kind } of entries) {
       for (const synonymList of splitList(names)) {
-        const synonyms = synonymList.split(' = ')
+        const synonyms = synonymList.includes('=') ? synonymList.split(' = ') : [synonymList]
         const food = { name: synonyms[0], synonyms, category, contains, illustration, kind }
         for (const synonym of synonyms) foodsByName.set(synonym, food)
       }

@@ -1,4 +1,4 @@
-import { isWithinGroups } from '../catalog/groups.js'
+import { isWithinGroups, PARENT_GROUPS } from '../catalog/groups.js'
 import { SUBSTITUTES } from '../catalog/substitutes.js'
 import { memoizeByText } from '../memoizeByText.js'
 import { getCatalogIndex, getFood } from './catalogIndex.js'
@@ -88,9 +88,13 @@ function mergeKindWords(matches, tokens) {
   return mergedMatches
 }
 
-/** Returns `match` without `removedGroups` and their descendants. */
+/** Returns `match` without `removedGroups` and their descendants. A parent stays: wheat-free bread may have gluten. */
 export function removeGroups(match, removedGroups) {
-  return { ...match, groups: match.groups.filter(group => !isWithinGroups(group, removedGroups)) }
+  if (removedGroups.length === 0) return match
+  const groups = match.groups
+    .map(group => (removedGroups.includes(group) ? (PARENT_GROUPS[group] ?? group) : group))
+    .filter(group => !isWithinGroups(group, removedGroups))
+  return { ...match, groups }
 }
 
 function applySubstituteRules(match, tokens) {

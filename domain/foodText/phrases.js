@@ -28,6 +28,7 @@ export function hasOverlap(rangeA, rangeB) {
 
 /** Returns, in text order, the `ranges` that remain when longer and then earlier ones displace those they overlap. */
 export function selectLongestRanges(ranges) {
+  if (ranges.length < 2) return ranges
   const selectedRanges = []
   for (const range of [...ranges].sort((a, b) => getTokenCount(b) - getTokenCount(a) || a.startIndex - b.startIndex)) {
     if (!selectedRanges.some(selectedRange => hasOverlap(selectedRange, range))) selectedRanges.push(range)

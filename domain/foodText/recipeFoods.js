@@ -44,6 +44,7 @@ const analyzeNote = memoizeByText(note => analyzeSentences(tokenizeText(note)))
 /** Returns the groups that clauses such as "(gluten-free)" rule out. "Gluten-free if needed" rules out none. */
 function findLabelGroups(tokens) {
   const qualifiers = findQualifiers(tokens)
+  if (qualifiers.length === 0) return []
   const isLabelToken = (token, index) =>
     LABEL_WORDS.has(token.word) ||
     qualifiers.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex)

@@ -48,7 +48,9 @@ export function isNewFood(match, tokens, ingredientName) {
   if (match.groups.every(group => matches.some(({ groups }) => groups.includes(group)))) return false
   const leadingWord = getLeadingWord(tokens, match.startIndex)
   if (CONTRAST_WORDS.has(leadingWord)) return true
-  return INTRODUCING_WORDS.has(leadingWord) && mainMatch?.food.category !== match.food.category
+  const category = mainMatch?.food.category
+  if (DEFINITE_WORDS.has(leadingWord) || category === match.food.category) return false
+  return INTRODUCING_WORDS.has(leadingWord) || category === 'condiments'
 }
 
 /** Returns whether the food at `match` in `tokens` stands for the listed ingredient `ingredientName`. */

@@ -1,28 +1,44 @@
-import pluralize from 'pluralize'
 import { SPELLING_VARIANTS } from '../catalog/spellings.js'
 import { memoizeByText } from '../memoizeByText.js'
-import { normalizeText } from '../text.js'
 import { getCatalogIndex } from './catalogIndex.js'
 
 const LETTERS = '[a-zA-Z0-9\\u00c0-\\u1fff\\u3040-\\ud7ff]+'
 const CLAUSE_SEPARATORS = '.,;:!?()/+—–\n'
 const TOKEN_PATTERN = new RegExp(`${LETTERS}(?:['’]${LETTERS})*|[&${CLAUSE_SEPARATORS}]`, 'g')
-const ASCII_WORD = /^[a-z0-9]+$/
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g
 const SPELLINGS = new Map(
   Object.entries(SPELLING_VARIANTS).flatMap(([spelling, variants]) => variants.map(variant => [variant, spelling])),
 )
 
+/** The first matching ending applies. The regular expressions of pluralize are too slow for a first deck. */
+const SINGULAR_ENDINGS = Object.entries({
+  ies: 'y',
+  ves: 'f',
+  oes: 'o',
+  ches: 'ch',
+  shes: 'sh',
+  xes: 'x',
+  sses: 'ss',
+  uses: 'us',
+  zes: 'z',
+  ss: 'ss',
+  us: 'us',
+  his: 'his',
+  s: '',
+})
+
 function singularizeWord(word) {
   if (!word.endsWith('s') || word.length < 3 || SPELLINGS.has(word)) return word
-  // The vocabulary takes precedence, because pluralize turns "molasses" into "molass" and "quiches" into "quich".
   const { vocabulary } = getCatalogIndex()
-  return [word, word.slice(0, -1)].find(candidate => vocabulary.has(candidate)) ?? pluralize.singular(word)
+  if (vocabulary.has(word)) return word
+  if (vocabulary.has(word.slice(0, -1))) return word.slice(0, -1)
+  const [pluralEnding, singularEnding] = SINGULAR_ENDINGS.find(([ending]) => word.endsWith(ending))
+  return word.slice(0, -pluralEnding.length) + singularEnding
 }
 
 const normalizeWord = memoizeByText(text => {
   if (text === '&') return 'and'
-  const lowercaseText = text.toLowerCase()
-  const word = singularizeWord(ASCII_WORD.test(lowercaseText) ? lowercaseText : normalizeText(text))
+  const word = singularizeWord(text.toLowerCase().normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, ''))
   return SPELLINGS.get(word) ?? word
 })
 
