@@ -30,6 +30,10 @@ function describeLayout(lines) {
   ).length
   return {
     hasLabelledBlocks: blockCount > 1 && labelledBlockCount === blockCount,
+    // The first line alone proves nothing, because a copied list often loses its first bullet.
+    hasLabelledBullets: lines.some(
+      (line, index) => index > 0 && isLabel(line) && lines[index + 1]?.marker === 'bullet',
+    ),
     isMixedCase: lines.some(line => !isUppercase(line.content)),
   }
 }
@@ -41,7 +45,7 @@ function isHeading(line, nextLine, layout) {
   return (
     PURPOSE_LABEL.test(line.content) ||
     COMPONENT_LABEL.test(line.content) ||
-    nextLine.marker === 'bullet' ||
+    (layout.hasLabelledBullets && nextLine.marker === 'bullet') ||
     (layout.isMixedCase && isUppercase(line.content) && line.content !== 'MSG' && startsWithNumber(nextLine.content)) ||
     (layout.hasLabelledBlocks && line.startsBlock && startsWithNumber(nextLine.content))
   )

@@ -3,9 +3,9 @@ import { IMPORT_ERROR_CODES, ImportError } from '../importError.js'
 export const MAX_RECIPE_TEXT_LENGTH = 50_000
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\ufeff]/g
+const INVISIBLE_CHARACTERS = /[\0\u00ad\u200b\ufeff]/g
 const BULLET = /^(?:[-*+–—](?: |$)(?:\[[ x]\] )?|[-*](?=[\p{L}\p{N}])|[•·‣◦▪●○■□▢☐✓✔]\ufe0f? ?)/u
-const ORDINAL = /^(?:step ?\d{1,3}(?: ?[.:)–—-])?(?: |$)|\(?\d{1,3}[.)](?: |$|(?=\p{L})))/iu
+const ORDINAL = /^(?:step ?\d{1,3}(?: ?[.:)–—-])?(?: |$)|\(?\d{1,3}[.)](?: |$|(?=\p{L}))|\d\ufe0f?\u20e3 ?)/iu
 const HORIZONTAL_RULE = /^[-=_*~—]{3,}$/
 const HEADING_PATTERNS = [
   /^#{1,6}(?: |(?=\p{L}))(.+)$/u,

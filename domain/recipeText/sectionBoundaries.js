@@ -29,14 +29,13 @@ function isProse(text) {
 function classifyLine({ text, content, marker }, hasNumberedIngredients) {
   const numberedSentence = NUMBERED_SENTENCE.exec(content)?.[1]
   if (/^step ?\d/i.test(text) || INSTRUCTION_START.test(numberedSentence ?? content)) return 'step'
-  if (/^\d{1,2}$/.test(text)) return 'step'
+  if (/^\d{1,2}$/.test(text) || (marker === 'ordinal' && !hasNumberedIngredients)) return 'step'
   if (startsWithNumber(content) || SERVING_NOTE.test(content)) return 'ingredient'
-  if (isProse(content) || (marker === 'ordinal' && !hasNumberedIngredients)) return 'step'
-  return null
+  return isProse(content) ? 'step' : null
 }
 
 function classifyLines(lines) {
-  const hasNumberedIngredients = lines.some(line => line.marker === 'ordinal' && startsWithNumber(line.content))
+  const hasNumberedIngredients = startsWithNumber(lines.find(line => line.marker === 'ordinal')?.content ?? '')
   return lines.map(line => classifyLine(line, hasNumberedIngredients))
 }
 

@@ -10,8 +10,11 @@ const createHeadingPattern = names =>
     'iu',
   )
 
+/** The labels of a web recipe card's buttons, which are copied with its heading: "Ingredients 1x 2x 3x". */
+const SCALE_BUTTONS = String.raw`(?: ?(?:[\d./]{1,3}x|US Customary|Metric)){0,8}`
+
 const SECTION_HEADINGS = Object.entries({
-  ingredients: createHeadingPattern("ingredients?(?: list)?|(?:what )?you(?:['’]ll| will)? need"),
+  ingredients: createHeadingPattern(`ingredients?(?: list)?${SCALE_BUTTONS}|(?:what )?you(?:['’]ll| will)? need`),
   steps: createHeadingPattern(
     '(?:cooking )?(?:instructions?|directions?)|method|steps|preparation|procedure|how to make(?: it)?|what to do',
   ),
@@ -30,6 +33,7 @@ const DETAIL_LINE = new RegExp(
 )
 const COOK_TIME_LINE = /^(?:cook|bake): ?\d.{0,40}$/i
 const URL_LINE = /^https?:\/\/\S+$/i
+const HASHTAG_LINE = /^#\w+(?: #\w+)+$/
 const PLAIN_NOTES_HEADING = /^notes?:?$/i
 const LIST_SEPARATOR = /[,;] (?![^()]{0,80}\))/
 
@@ -89,7 +93,8 @@ function groupByHeading(lines) {
 
   for (const line of lines) {
     const heading = matchHeading(line)
-    const isSingleNote = URL_LINE.test(line.text) || (heading?.section === 'notes' && heading.inlineText)
+    const isSingleNote =
+      URL_LINE.test(line.text) || HASHTAG_LINE.test(line.text) || (heading?.section === 'notes' && heading.inlineText)
     const isInFinalNotes = section === 'notes' && groups.ingredients.length > 0 && groups.steps.length > 0
     if (isSingleNote || isInFinalNotes) {
       groups.notes.push(line)

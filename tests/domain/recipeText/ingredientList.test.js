@@ -48,12 +48,16 @@ describe('parseIngredientList', () => {
     ])
   })
 
-  test.each(['1 onion\n\nPeanuts\n2 eggs', 'Peanuts\n2 eggs', 'Peanuts\n\n2 eggs'])(
+  test.each(['1 onion\n\nPeanuts\n2 eggs', 'Peanuts\n2 eggs', 'Peanuts\n\n2 eggs', 'Peanuts\n- 2 eggs'])(
     'keeps the ingredient without a quantity in %j',
     text => {
       expect(parseNames(text)).toContain('Peanuts')
     },
   )
+
+  test('reads the lines between bulleted groups as headings', () => {
+    expect(parseNames('Biscuits\n- flour\nGravy\n- milk')).toEqual(['flour', 'milk'])
+  })
 
   test('finds no heading in a list that is all uppercase', () => {
     expect(parseNames('SALT\n2 EGGS')).toEqual(['SALT', 'EGGS'])

@@ -25,6 +25,8 @@ describe('parseRecipeText layouts', () => {
     ['unpunctuated step numbers', `Pancakes\n${INGREDIENTS}\n1 Whisk everything.\n2 Fry for 2 minutes.`],
     ['ingredients on the heading line', `Title: Pancakes\nIngredients: 200 g flour, 2 eggs, salt\nMethod: ${STEPS}`],
     ['a byte order mark and CRLF', `\ufeffPancakes\n${BODY}`.replaceAll('\n', '\r\n')],
+    ['scale buttons', `Pancakes\nEquipment\nPan\nIngredients 1x2x3x\n▢\n${INGREDIENTS}\nInstructions\n${STEPS}`],
+    ['hashtags', `Pancakes\n${BODY}\n#brunch #easy`],
     ['a link above the title', `https://example.com/pancakes\nPancakes\n${BODY}`],
   ])('reads a recipe with %s', (_layout, text) => {
     expect(parseRecipeText(text)).toMatchObject(PANCAKES)
@@ -33,6 +35,10 @@ describe('parseRecipeText layouts', () => {
   test('splits at the blank line when no line reads as a step', () => {
     const { steps } = parseRecipeText('Rührei\n\n2 Eier\nSalz\n\nAlles verrühren\nBraten')
     expect(steps.map(step => step.text)).toEqual(['Alles verrühren', 'Braten'])
+  })
+
+  test('starts the steps at a numbered list below unnumbered ingredients', () => {
+    expect(parseRecipeText('Omelette\nEggs\nCheese\n1. Beat eggs\n2. 3 minutes in the pan').steps).toHaveLength(2)
   })
 
   test('keeps a step that starts with a number among the steps', () => {

@@ -17,6 +17,7 @@ describe('parseStepLines', () => {
     '1.Mix well.\n2.Bake it.',
     '1 Mix well.\n2 Bake it.',
     '1\nMix well.\n2\nBake it.',
+    '1️⃣ Mix well.\n2️⃣ Bake it.',
     '- Mix well.\n- Bake it.',
     'Step 1: Mix well.\nStep 2: Bake it.',
     'STEP 1\n\nMix well.\n\nSTEP 2\n\nBake it.',
