@@ -7,15 +7,15 @@ import { createWordSet, getAdjacentWord, joinWords, tokenizeText } from './foodT
 import { memoizeByText } from './memoizeByText.js'
 
 const FILLER_WORDS = createWordSet(`
-  i im ive me my we our us he she his her they their it its is am are was be been has have had get got give make do
-  dont doesnt cant cannot can not no non none nothing nope nil na n a an the and or nor but also plus with without to of
-  from for in on at as by if so that this these those all any anything every everything some other both etc eg e g like such
+  i im ive me my we our us he she his her they their it its is am are was be been has have had get got give make do dont
+  doesnt cant cannot can not no non none nothing nope nil na n a an the and or nor but also plus with without to of from
+  for in on at as by if so that this these those all any anything every everything some other both etc eg e g like such
   including include containing contain especially except only just very really quite slightly bit too highly severe
   severely mild mildly serious seriously deadly deathly extremely bad badly allergy allergic allergen intolerant
   intolerance sensitive sensitivity anaphylaxis anaphylactic reaction react disease syndrome hive rash sick ill epipen
-  avoid avoiding eat eating tolerate hate dislike want please thank free food product ingredient protein stuff thing kind
-  type form trace family diet raw cooked fresh known son daughter kid child children wife husband partner friend mum mom dad
-  fine ok okay based
+  avoid avoiding eat eating tolerate hate dislike want please thank free food product ingredient protein stuff thing
+  kind type form trace family diet raw cooked fresh known son daughter kid child children wife husband partner friend
+  mum mom dad fine ok okay based
 `)
 
 const DEFINITIONS_BY_ALIAS = new Map(

@@ -1,3 +1,4 @@
+import { splitList } from './foodText/catalogIndex.js'
 import { DEFAULT_DISH_ILLUSTRATION } from './illustrations.js'
 import { getIngredientKey } from './ingredientCatalog.js'
 
@@ -83,8 +84,7 @@ const SIDE_DISH_SUFFIX = / (with|on|over|in) .*/
 /** Returns the illustration of the keyword that ends last in `titleKey`. The longest keyword wins a tie. */
 function findIllustration(titleKey, keywordsByIllustration) {
   const matches = Object.entries(keywordsByIllustration).flatMap(([illustration, keywordList]) =>
-    keywordList.split(',').flatMap(paddedKeyword => {
-      const keyword = paddedKeyword.trim()
+    splitList(keywordList).flatMap(keyword => {
       const start = ` ${titleKey} `.lastIndexOf(` ${keyword} `)
       return start < 0 ? [] : [{ illustration, start, end: start + keyword.length }]
     }),

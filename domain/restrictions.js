@@ -1,5 +1,5 @@
 import { parseAllergies } from './allergyText.js'
-import { DIET_GROUPS, isWithinGroups } from './catalog/groups.js'
+import { DIET_GROUPS, FOOD_GROUPS, isWithinGroups } from './catalog/groups.js'
 import { findPhrases, selectLongestRanges } from './foodText/phrases.js'
 import { analyzeRecipe } from './foodText/recipeFoods.js'
 import { createRelatedFoodPredicate } from './foodText/relatedFoods.js'
@@ -8,18 +8,16 @@ import { getIngredientKey } from './ingredientCatalog.js'
 import { memoizeByText } from './memoizeByText.js'
 
 function createRestriction({ label, groups = [], foodNames = [], typedPhrases = [] }) {
-  const foodPredicates = foodNames.map(createRelatedFoodPredicate)
-  return {
-    label,
-    typedPhrases: new Set(typedPhrases),
-    isExcluded: match =>
-      match.groups.some(group => isWithinGroups(group, groups)) || foodPredicates.some(predicate => predicate(match)),
-  }
+  const excludedGroups = new Set(FOOD_GROUPS.filter(group => isWithinGroups(group, groups)))
+  const isExcludedGroup = group => excludedGroups.has(group)
+  const isExcluded =
+    foodNames.length > 0 ? createRelatedFoodPredicate(foodNames) : match => match.groups.some(isExcludedGroup)
+  return { label, isExcluded, typedPhrases: new Set(typedPhrases) }
 }
 
 const getAllergyRestrictions = memoizeByText(text => parseAllergies(text).map(createRestriction))
 
-const getDietRestriction = diet => createRestriction({ label: diet, groups: DIET_GROUPS[diet] })
+const getDietRestriction = memoizeByText(diet => createRestriction({ label: diet, groups: DIET_GROUPS[diet] }))
 
 function getFoodText({ text, tokens, isIngredientName }, { startIndex, endIndex }) {
   return isIngredientName ? text.trim() : text.slice(tokens[startIndex].start, tokens[endIndex - 1].end).toLowerCase()
@@ -29,6 +27,7 @@ function getFoodText({ text, tokens, isIngredientName }, { startIndex, endIndex 
 function findExcludedFoods(passages, { isExcluded, typedPhrases }) {
   const foods = []
   for (const passage of passages) {
+    if (passage.matches.length === 0 && typedPhrases.size === 0) continue
     const ranges = passage.matches.filter(isExcluded)
     if (typedPhrases.size > 0) ranges.push(...selectLongestRanges(findPhrases(passage.tokens, typedPhrases)))
     if (ranges.length > 0) foods.push(...ranges.map(range => getFoodText(passage, range)))
@@ -49,7 +48,8 @@ function findRestrictionConflicts(passages, restriction) {
 
 /**
  * Returns a `{ food, restriction }` for each food in the title, ingredients or steps of `recipe` that the free text
- * `allergies` or one of `diets` excludes. `food` is worded as in the recipe. `restriction` is an allergy label or a diet.
+ * `allergies` or one of `diets` excludes. `food` is worded as in the recipe. `restriction` is the label from
+ * parseAllergies or the diet.
  */
 export function findConflicts(recipe, { allergies = '', diets = [] }) {
   const restrictions = [...getAllergyRestrictions(allergies), ...diets.map(getDietRestriction)]

@@ -5,7 +5,7 @@ import { normalizeText } from './text.js'
 /** Accidents and idioms that share their wording with a sensitive phrase. */
 const HARMLESS_PATTERNS = [
   /\baccidentally (cut|burn\w*|hurt) my ?self\b/g,
-  /\b(cut|burn(ed|t)|hurt) my ?self (while |when )?(chopping|slicing|cooking|baking|shaving|running|lifting|playing)\b/g,
+  /\b(cut|burn(ed|t)|hurt) my ?self (while |when )?(chopping|slicing|cooking|baking|shaving|running|lifting)\b/g,
   /\b(cut|burn(ed|t)|hurt) my ?self (at the gym|by accident|on (a|the) (oven|stove|hob|pan|tin|can|grater))\b/g,
   /\bkill(ing|ed)? my ?self laughing\b/g,
   /\bbing(e|ed|e?ing) (on )?(watch\w*|read\w*|listen\w*|netflix|tv|(a |the |my )?(show|series|season|podcast)s?)\b/g,

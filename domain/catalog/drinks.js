@@ -63,7 +63,7 @@ export const DRINKS = {
         ouzo, pernod, pastis, absinthe, sambuca, triple sec, cointreau, grand marnier, curacao, limoncello, campari,
         aperol, amaro, fernet, cynar, chartreuse, benedictine, galliano, midori, chambord, st germain, pimm, malibu,
         kahlua, tia maria, maraschino, creme de cassis = cassis, creme de menthe, creme de cacao, creme de violette,
-        creme de mure, bitters, angostura`,
+        creme de mure, bitters, angostura, kirschwasser, slivovitz, raki, arak, anisette`,
     },
     {
       contains: ['alcohol', 'tree-nut'],

@@ -3,8 +3,8 @@
  * Keys are the first name of a catalog food.
  */
 export const DERIVED_FOODS = {
-  almond: `marcona, marzipan, frangipane, amaretti, amaretto, disaronno, macaron, macaroon, bakewell, battenberg, financier,
-    friand, stollen, biscotti, orgeat, romesco, ajo blanco, toblerone`,
+  almond: `marcona, marzipan, frangipane, amaretti, amaretto, disaronno, macaron, macaroon, bakewell, battenberg,
+    financier, friand, stollen, biscotti, orgeat, romesco, ajo blanco, toblerone`,
   anchovy: 'worcestershire sauce, caesar, tapenade, puttanesca, bagna cauda, green goddess, colatura, boquerone',
   apple: 'cider, calvados',
   avocado: 'guacamole',
@@ -18,7 +18,8 @@ export const DERIVED_FOODS = {
     'sriracha, tabasco, hot sauce, harissa, gochujang, sambal, kimchi, curry paste, peri peri, nduja, buffalo sauce',
   chocolate: 'cocoa, brownie, nutella, mocha, oreo',
   cocoa: 'chocolate, brownie, nutella, mocha, oreo',
-  corn: 'cornflour, cornmeal, cornbread, cornflake, polenta, grits, hominy, masa, popcorn, tortilla chip, taco shell, arepa',
+  corn: `cornflour, cornmeal, cornbread, cornflake, polenta, grits, hominy, masa, popcorn, tortilla chip, taco shell,
+    arepa`,
   cucumber: 'gherkin, tzatziki, raita',
   garlic: 'aioli, toum, pesto, chimichurri, tzatziki, hummus',
   gelatin: 'jello, jelly cube, aspic, marshmallow, gummy, panna cotta',

@@ -15,7 +15,7 @@ export const MEAT = {
     {
       contains: ['beef'],
       names: `corned beef, salt beef, pastrami, bresaola, carpaccio, barbacoa, calf, suet, tallow, basturma = pastirma,
-        cecina, machaca, birria, bulalo`,
+        cecina, machaca, birria, bulalo, boeuf, veau, vitello, bistecca, bistec`,
     },
     {
       contains: ['pork'],
@@ -77,7 +77,7 @@ export const MEAT = {
       names: `turkey, minced turkey = ground turkey = turkey mince, turkey bacon, turkey sausage, chicken sausage,
         duck, duckling, magret, goose, quail, pheasant, partridge, grouse, pigeon, squab, fowl, guineafowl, woodcock,
         mallard, ostrich, emu, foie gras, giblet, gizzard, schmaltz, duck fat, goose fat, cockerel, rooster, pullet,
-        poulet, pollo, gosling, teal, wigeon, snipe, ptarmigan, wingette`,
+        poulet, pollo, gosling, teal, wigeon, snipe, ptarmigan, wingette, canard, volaille`,
     },
     { contains: ['poultry', 'wheat', 'egg', 'dairy'], names: 'chicken nugget, chicken kiev, popcorn chicken' },
     {
@@ -91,7 +91,7 @@ export const MEAT = {
         sweetbread, brain, bone marrow = marrow bone = marrowbone, soup bone, carcass, caul, dripping, breast, thigh,
         wing, leg, shank, shin, shoulder, neck, cheek, belly, loin, tenderloin, rib, chop, cutlet, escalope, hock,
         knuckle, charcuterie, cold cut, lunchmeat, shawarma, kebab = kabob, rillette, sausage casing, forcemeat,
-        haunch, crown roast, souvlaki, keema, picadillo`,
+        haunch, crown roast, souvlaki, keema, picadillo, viande, carne`,
     },
     { contains: ['meat'], names: 'bone, roast, joint, fat' },
     { contains: ['meat', 'fish'], names: 'fillet' },

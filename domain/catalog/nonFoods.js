@@ -5,7 +5,7 @@ export const NON_FOODS = {
         kitchen roll = paper towel, toilet roll = toilet paper = loo roll, skewer, toothpick = cocktail stick, twine,
         cheesecloth = cheese cloth, muslin, napkin, tissue, soap, detergent, shampoo, toothpaste, bleach,
         washing powder, bin bag, sandwich bag, hand cream, sun cream, shaving cream, wood chip, charcoal, baking bean,
-        pie weight, lolly stick = popsicle stick`,
+        pie weight, lolly stick = popsicle stick, cocktail pick`,
     },
     // Equipment that is named after a food. Listing it keeps "fish slice" in a step from matching fish.
     {

@@ -1,6 +1,6 @@
 /** Alternative spellings and common misspellings, by the spelling that the catalog uses. */
 export const SPELLING_VARIANTS = {
-  chili: ['chilli', 'chile', 'chillies', 'chilies', 'chillis'],
+  chili: ['chilli', 'chile', 'chillies', 'chillis'],
   coloring: ['colouring'],
   dal: ['dhal', 'dahl', 'daal'],
   doughnut: ['donut'],
@@ -16,8 +16,10 @@ export const SPELLING_VARIANTS = {
   omelette: ['omelet'],
   parmesan: ['parmesean', 'parmasan'],
   pita: ['pitta'],
+  prosciutto: ['proscuitto', 'prosciuto'],
   soy: ['soya'],
   sulphite: ['sulfite'],
+  turmeric: ['tumeric'],
   whisky: ['whiskey'],
   worcestershire: ['worchestershire', 'worcestshire', 'worchester'],
   yogurt: ['yoghurt', 'yogourt'],

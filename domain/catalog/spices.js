@@ -10,10 +10,11 @@ export const SPICES = {
     {
       illustration: 'chili',
       kind: 'chili',
-      names: `chili flake = red pepper flake = crushed red pepper = crushed red pepper flake = red chili flake = pepper flake,
-        crushed chili, chili powder, cayenne = cayenne pepper = ground red pepper, gochugaru,
-        aleppo pepper = pul biber, urfa, espelette, ancho = ancho chili, guajillo = guajillo chili,
-        pasilla = pasilla chili, chili de arbol = arbol chili, kashmiri chili, peperoncino`,
+      names: `chili flake = red pepper flake = crushed red pepper = crushed red pepper flake = red chili flake,
+        pepper flake, crushed hot red pepper, crushed chili, chili powder,
+        cayenne = cayenne pepper = ground red pepper, gochugaru, aleppo pepper = pul biber, urfa, espelette,
+        ancho = ancho chili, guajillo = guajillo chili, pasilla = pasilla chili, chili de arbol = arbol chili,
+        kashmiri chili, peperoncino`,
     },
     {
       illustration: 'herb',

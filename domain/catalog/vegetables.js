@@ -46,11 +46,11 @@ export const VEGETABLES = {
     {
       illustration: 'chili',
       kind: 'chili',
-      names: `chili = chili pepper = hot pepper, red chili = red chili pepper, green chili = green chili pepper,
-        jalapeno = jalapeno pepper, serrano = serrano pepper, habanero = habanero pepper, poblano = poblano pepper,
-        scotch bonnet = scotch bonnet pepper, bird eye chili = thai chili = bird chili, anaheim = anaheim pepper,
-        fresno = fresno pepper, shishito = shishito pepper, padron = padron pepper, banana pepper, cherry pepper,
-        wax pepper, rocoto`,
+      names: `chili = chili pepper = hot pepper, red chili = red chili pepper = hot red pepper,
+        green chili = green chili pepper = hot green pepper, jalapeno = jalapeno pepper, serrano = serrano pepper,
+        habanero = habanero pepper, poblano = poblano pepper, scotch bonnet = scotch bonnet pepper,
+        bird eye chili = thai chili = bird chili, anaheim = anaheim pepper, fresno = fresno pepper,
+        shishito = shishito pepper, padron = padron pepper, banana pepper, cherry pepper, wax pepper, rocoto`,
     },
     {
       illustration: 'mushroom',

@@ -10,11 +10,11 @@ const SUBSTITUTE_RULES = SUBSTITUTES.map(rule => ({ ...rule, bases: createWordSe
 
 /** Catalog names and kinds of the plants whose parts or preparations are named like cuts of meat. */
 const PLANTS_WITH_CUTS = createWordSet(`
-  artichoke aubergine bean beetroot cabbage cauliflower celeriac celery chard chickpea coconut corn jackfruit kale lentil
-  lettuce mushroom nut quorn seitan soy squash tempeh tofu vegetable
+  artichoke aubergine bean beetroot cabbage cauliflower celeriac celery chard chickpea coconut corn jackfruit kale
+  lentil lettuce mushroom nut quorn seitan soy squash tempeh tofu vegetable
 `)
 
-/** Names that identify a food only when they end a text that names no other: "skinless fillets", but not "dark roast coffee". */
+/** Names that count only at the end of a text with no other food: "skinless fillets", but not "dark roast coffee". */
 const FALLBACK_NAMES = createWordSet('fillet bone roast joint fat')
 
 const FOOD_SUFFIXES = ['fish', 'wurst', 'burger', 'bread', 'cake', 'cheese', 'berry']

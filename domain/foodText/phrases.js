@@ -7,6 +7,7 @@ export const MAX_PHRASE_WORD_COUNT = 5
 export function findPhrases(tokens, phrases, vocabulary) {
   const ranges = []
   for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
+    if (vocabulary && !vocabulary.has(tokens[startIndex].word)) continue
     let phrase = ''
     for (let index = startIndex; index < tokens.length && index < startIndex + MAX_PHRASE_WORD_COUNT; index++) {
       const { word, clauseIndex } = tokens[index]

@@ -3,7 +3,7 @@ import { findFoods, removeGroups } from './foodMatching.js'
 import { isUsedAsFood } from './homographs.js'
 import { analyzeIngredientName } from './ingredientName.js'
 import { applyQualifiers, findQualifiers } from './qualifiers.js'
-import { isDefinite, isShortReference } from './shortReferences.js'
+import { createShortReferencePredicate, getReferencePhrases, isDefinite } from './shortReferences.js'
 import { createWordSet, tokenizeText } from './tokens.js'
 import { CONJUNCTIONS, PREPOSITIONS } from './wordClasses.js'
 
@@ -13,14 +13,15 @@ const DISH_WORDS = createWordSet(`
   cheesecake cupcake muffin brownie blondie cookie biscuit shortbread flapjack scone pancake crepe waffle doughnut pie
   galette quiche tarte torte crumble cobbler pudding custard mousse fudge porridge granola fritter croquette latke
   falafel dumpling gyoza empanada samosa tempura katsu schnitzel burger meatball meatloaf kofta kebab shawarma gyro
-  carnitas steak bolognese ragu chowder bisque minestrone gravy latte milkshake soup broth focaccia brulee
+  carnitas steak bolognese ragu chowder bisque minestrone gravy latte milkshake soup broth focaccia souvlaki ravioli
+  gnocchi
 `)
 
 /** Catalog names that in a sentence usually mean a mixture in progress, a part of a listed food, or no food at all. */
 const WORDS_IGNORED_IN_SENTENCES = createWordSet(`
-  dough batter crust crumb patty roux curd caramel icing frosting sponge stuffing dripping brittle wafer breaded battered
-  heart rib leg wing breast thigh shoulder neck cheek belly shin knuckle tongue brain chop cutlet chuck game horse
-  squirrel buffalo smelt perch frank brat uni stout ramp fillet bone roast joint fat dab elbow teal
+  dough batter crust crumb patty roux curd caramel icing frosting sponge stuffing dripping brittle wafer breaded
+  battered heart rib leg wing breast thigh shoulder neck cheek belly shin knuckle tongue brain chop cutlet chuck game
+  horse squirrel buffalo smelt perch frank brat uni stout ramp fillet bone roast joint fat dab elbow teal
 `)
 
 /** What a cook makes from the ingredients. "The rolls" in a step are not a further food, but "serve with rolls" is. */
@@ -61,25 +62,28 @@ function analyzeIngredient({ name, note }) {
   // In "butter or margarine (vegan)" the label may apply to one food only.
   const hasSeveralFoods = matches.length > 1 && tokens.some(token => CONJUNCTIONS.has(token.word))
   const labelGroups = hasSeveralFoods ? [] : [...findLabelGroups(tokens), ...findLabelGroups(noteTokens)]
-  const isOwnReference = match => isDefinite(match, noteTokens) && isShortReference(match, noteTokens, name)
+  const isOwnReference = match => isDefinite(match, noteTokens) && getReferencePhrases(name).has(match.phrase)
   return [
     { text: name, isIngredientName: true, tokens, matches: matches.map(match => removeGroups(match, labelGroups)) },
     { text: note, tokens: noteTokens, matches: noteMatches.filter(match => !isOwnReference(match)) },
   ]
 }
 
-/** Analyzes a title or step, leaving out `dishWords` and short references to `ingredients`. */
-function analyzeText(text, dishWords, ingredients) {
-  const tokens = tokenizeText(text).map(token => (dishWords.has(token.word) ? { ...token, word: 'dish' } : token))
-  const matches = analyzeSentences(tokens).matches.filter(
-    match => !ingredients.some(({ name }) => isShortReference(match, tokens, name)),
-  )
+/** Returns `tokens` with each of `words` replaced by a word that names no food. */
+function maskWords(tokens, words) {
+  return words.size > 0 ? tokens.map(token => (words.has(token.word) ? { ...token, word: 'dish' } : token)) : tokens
+}
+
+/** Analyzes a title or step, leaving out `dishWords` and the matches that `isListed` accepts. */
+function analyzeText(text, dishWords, isListed) {
+  const tokens = maskWords(tokenizeText(text), dishWords)
+  const matches = analyzeSentences(tokens).matches.filter(match => !isListed(match, tokens))
   return { text, tokens, matches }
 }
 
 /** A qualifier that opens a title covers the whole main dish: "Vegan mac and cheese", but not "… with bacon". */
-function analyzeTitle(title, ingredients) {
-  const { tokens, matches } = analyzeText(title, DISH_WORDS, ingredients)
+function analyzeTitle(title, isListed) {
+  const { tokens, matches } = analyzeText(title, DISH_WORDS, isListed)
   const removedGroups = findQualifiers(tokens).find(({ startIndex }) => startIndex === 0)?.removedGroups ?? []
   const isInMainDish = match => !tokens.slice(0, match.startIndex).some(token => PREPOSITIONS.has(token.word))
   return {
@@ -94,7 +98,8 @@ function analyzeTitle(title, ingredients) {
  * step of `recipe`. `matches` holds the foods that the passage adds to the recipe.
  */
 export function analyzeRecipe({ title = '', ingredients = [], steps = [] }) {
-  const titlePassage = analyzeTitle(title, ingredients)
+  const isListed = createShortReferencePredicate(ingredients.map(ingredient => ingredient.name))
+  const titlePassage = analyzeTitle(title, isListed)
   const titleDishWords = new Set(
     tokenizeText(title)
       .map(token => token.word)
@@ -103,7 +108,7 @@ export function analyzeRecipe({ title = '', ingredients = [], steps = [] }) {
   const isResult = ({ phrase }) =>
     RESULT_WORDS.has(phrase) || titlePassage.matches.some(match => match.phrase === phrase)
   const stepPassages = steps.map(step => {
-    const { text, tokens, matches } = analyzeText(step.text, titleDishWords, ingredients)
+    const { text, tokens, matches } = analyzeText(step.text, titleDishWords, isListed)
     return {
       text,
       tokens,

@@ -15,15 +15,20 @@ function createNamePredicate(food) {
   }
 }
 
-/**
- * Returns a predicate that tells whether a match from findFoods is the catalog food `name`, a variety of it, made from
- * it, or too unspecific to rule it out.
- */
-export function createRelatedFoodPredicate(name) {
-  const food = getFood(name)
-  const predicates = [food, ...splitList(DERIVED_FOODS[food.name]).map(getFood)].map(createNamePredicate)
-  const unspecificNames = Object.entries(UNSPECIFIC_FOODS)
+function getUnspecificNames(food) {
+  return Object.entries(UNSPECIFIC_FOODS)
     .filter(([group]) => food.contains.length === 1 && isWithinGroups(food.contains[0], [group]))
     .flatMap(([, names]) => splitList(names))
+}
+
+/**
+ * Returns a predicate that tells whether a match from findFoods is one of the catalog foods `names`, a variety of it,
+ * made from it, or too unspecific to rule it out.
+ */
+export function createRelatedFoodPredicate(names) {
+  const foods = names.map(getFood)
+  const derivedFoods = foods.flatMap(food => splitList(DERIVED_FOODS[food.name])).map(getFood)
+  const predicates = [...foods, ...derivedFoods].map(createNamePredicate)
+  const unspecificNames = foods.flatMap(getUnspecificNames)
   return match => unspecificNames.includes(match.food.name) || predicates.some(predicate => predicate(match))
 }

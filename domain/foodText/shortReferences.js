@@ -53,7 +53,9 @@ export function isNewFood(match, tokens, ingredientName) {
   return INTRODUCING_WORDS.has(leadingWord) || category === 'condiments'
 }
 
-/** Returns whether the food at `match` in `tokens` stands for the listed ingredient `ingredientName`. */
-export function isShortReference(match, tokens, ingredientName) {
-  return getReferencePhrases(ingredientName).has(match.phrase) && !isNewFood(match, tokens, ingredientName)
+/** Returns a predicate that tells whether the food at `match` in `tokens` stands for one of `ingredientNames`. */
+export function createShortReferencePredicate(ingredientNames) {
+  const phraseSets = ingredientNames.map(getReferencePhrases)
+  return (match, tokens) =>
+    phraseSets.some((phrases, index) => phrases.has(match.phrase) && !isNewFood(match, tokens, ingredientNames[index]))
 }

@@ -32,6 +32,7 @@ function singularizeWord(word) {
   const { vocabulary } = getCatalogIndex()
   if (vocabulary.has(word)) return word
   if (vocabulary.has(word.slice(0, -1))) return word.slice(0, -1)
+  if (word.endsWith('ies') && vocabulary.has(word.slice(0, -2))) return word.slice(0, -2)
   const [pluralEnding, singularEnding] = SINGULAR_ENDINGS.find(([ending]) => word.endsWith(ending))
   return word.slice(0, -pluralEnding.length) + singularEnding
 }

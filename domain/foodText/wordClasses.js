@@ -8,9 +8,10 @@ export const PREPOSITIONS = createWordSet('with without in into on onto over for
 export const DESCRIPTORS = createWordSet(`
   a an the of some few large medium small big jumbo extra baby mini thin thick fresh freshly ripe raw organic good best
   quality free range virgin pure fine finely coarse coarsely roughly thinly lightly flaky chopped diced sliced minced
-  grated shredded crushed cracked crumbled cubed halved quartered torn peeled pitted trimmed rinsed drained beaten melted
-  softened sifted packed squeezed toasted cooked uncooked cold warm chilled boiling lukewarm room temperature boneless
-  skinless seedless lean salted unsalted unsweetened unwaxed unbleached whole full low reduced fat sodium leftover
+  grated shredded crushed cracked crumbled cubed halved quartered torn peeled pitted trimmed rinsed drained beaten
+  melted softened sifted packed squeezed toasted cooked uncooked cold warm chilled boiling lukewarm room temperature
+  boneless skinless seedless lean salted unsalted unsweetened unwaxed unbleached whole full low reduced fat sodium
+  leftover
 `)
 
 /** Words for a portion or part of a food, which do not identify it. */
