@@ -45,6 +45,10 @@ export async function buildServer(config, { logStream } = {}) {
   server.setValidatorCompiler(validatorCompiler)
   server.setErrorHandler(handleError)
   server.addHook('onResponse', logResponse)
+  // A connection that is busy at shutdown would otherwise hold the process for the whole keep-alive timeout.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1
+  })
 
   if (config.corsOrigins.length > 0) {
     await server.register(corsPlugin, { origin: config.corsOrigins, exposedHeaders: ['retry-after'] })
