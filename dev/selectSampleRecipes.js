@@ -1,20 +1,27 @@
-import { hash } from 'node:crypto'
+import { createHash } from 'node:crypto'
 import { normalizeText } from '../domain/text.js'
 import { SAMPLE_RECIPES } from './sampleRecipes/index.js'
 
+const NORMALIZED_TITLES = new Map(SAMPLE_RECIPES.map(recipe => [recipe, normalizeText(recipe.title)]))
+
 const containsPeanuts = recipe => recipe.ingredients.some(ingredient => /peanut/i.test(ingredient.name))
 
+/** Returns SAMPLE_RECIPES in a pseudorandom order that depends only on the string `seed`. */
 function shuffleRecipes(seed) {
-  return SAMPLE_RECIPES.map(recipe => ({ recipe, sortKey: hash('sha1', seed + recipe.title) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ recipe }) => recipe)
+  const randomBytes = createHash('shake128', { outputLength: 2 * SAMPLE_RECIPES.length })
+    .update(seed)
+    .digest()
+  const remainingRecipes = [...SAMPLE_RECIPES]
+  return SAMPLE_RECIPES.flatMap((_, index) =>
+    remainingRecipes.splice(randomBytes.readUInt16BE(2 * index) % remainingRecipes.length, 1),
+  )
 }
 
 /** Returns the `recipes` that `request` allows, those of its mood first. */
 function rankAllowedRecipes(recipes, { mood, diets, avoidTitles, likedTitles }) {
   const excludedTitles = new Set([...avoidTitles, ...likedTitles].map(normalizeText))
   const allowedRecipes = recipes.filter(
-    recipe => diets.every(diet => recipe.dietTags.includes(diet)) && !excludedTitles.has(normalizeText(recipe.title)),
+    recipe => diets.every(diet => recipe.dietTags.includes(diet)) && !excludedTitles.has(NORMALIZED_TITLES.get(recipe)),
   )
   return [
     ...allowedRecipes.filter(recipe => recipe.moodTags.includes(mood)),
@@ -31,7 +38,7 @@ function rankAllowedRecipes(recipes, { mood, diets, avoidTitles, likedTitles }) 
  * @param options.includePeanuts Puts exactly one peanut recipe in the deck, even if `request` allows none.
  */
 export function selectSampleRecipes({ request, hints, assignedIndexes }, { includePeanuts }) {
-  const shuffledRecipes = shuffleRecipes(hash('sha1', JSON.stringify(hints)))
+  const shuffledRecipes = shuffleRecipes(JSON.stringify(hints))
   let deck = rankAllowedRecipes(shuffledRecipes, request)
   if (includePeanuts) {
     const peanutRecipe = deck.find(containsPeanuts) ?? shuffledRecipes.find(containsPeanuts)
