@@ -15,6 +15,11 @@ const NODE_BUILTINS = {
   regex: `^(node:|(${builtinModules.join('|')})$)`,
   message: 'This directory runs on the phone and must not import Node built-ins.',
 }
+const AUTO_OBSERVABLE = {
+  group: ['mobx'],
+  importNames: ['makeAutoObservable'],
+  message: 'Use makeObservable. Babel compiles #private members to properties, on which makeAutoObservable throws.',
+}
 const APP_PATTERNS = [forbidDirectories('dev', 'server', 'tests', 'services'), NODE_BUILTINS]
 
 const restrictImports = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } })
@@ -45,5 +50,5 @@ export default defineConfig([
   restrictImports(['index.js'], [forbidDirectories('dev', 'server', 'tests')]),
   restrictImports(['App.js'], [forbidDirectories('dev', 'server', 'tests', 'app/services')]),
   restrictImports(['app/**'], APP_PATTERNS),
-  restrictImports(['app/store/**', 'app/api/**'], [...APP_PATTERNS, NATIVE_PACKAGES]),
+  restrictImports(['app/store/**', 'app/api/**'], [...APP_PATTERNS, NATIVE_PACKAGES, AUTO_OBSERVABLE]),
 ])

@@ -1,0 +1,19 @@
+import { z } from 'zod'
+import { MAX_MOOD_NOTE_LENGTH } from '../limits.js'
+import { idSchema, intensitySchema, moodSchema, timestampSchema, titleSchema } from './fields.js'
+
+export const moodSessionSchema = z.object({
+  id: idSchema,
+  mood: moodSchema,
+  intensity: intensitySchema,
+  note: z.string().max(MAX_MOOD_NOTE_LENGTH),
+  usePantry: z.boolean(),
+  status: z.enum(['requesting', 'ready', 'failed']),
+  /** Every card of the session, in deck order. */
+  recipeIds: z.array(idSchema),
+  /** Suggestions that were dropped on arrival, each with its first conflict. */
+  exclusions: z.array(z.object({ title: titleSchema, food: z.string(), restriction: z.string() })),
+  isSupportCardDismissed: z.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+})
