@@ -9,6 +9,9 @@ const AROMATICS = createWordSet('herb chili ginger garlic onion turmeric galanga
 
 const UNKNOWN_FOOD = { category: 'other' }
 
+/** A food without an illustration of its own is drawn as the unlabelled container that it is sold in. */
+const JAR_CATEGORIES = ['spices', 'condiments']
+
 const isAromatic = food => AROMATICS.has(food.name) || AROMATICS.has(food.kind)
 const isPerishable = food => ['produce', 'meat-fish', 'frozen'].includes(food.category) || food === UNKNOWN_FOOD
 
@@ -57,10 +60,12 @@ export const getIngredientCategory = memoizeByText(name => {
   return (rule ?? food).category
 })
 
-/** Returns the FOOD_ILLUSTRATIONS name that depicts `name`, or NEUTRAL_ILLUSTRATION if none depicts that very food. */
+/** Returns the FOOD_ILLUSTRATIONS name that depicts `name`, or a neutral one if none depicts that very food. */
 export const getIngredientIllustration = memoizeByText(name => {
   const { tokens, mainTokens, mainMatch } = analyzeIngredientName(name)
-  if (!mainMatch?.food.illustration) return NEUTRAL_ILLUSTRATION
+  if (!mainMatch?.food.illustration) {
+    return JAR_CATEGORIES.includes(mainMatch?.food.category) ? 'jar' : NEUTRAL_ILLUSTRATION
+  }
   // An unknown word after the food may name a different product, as in "lemon posset".
   const isSameFood = mainTokens
     .filter(token => token.start > tokens[mainMatch.endIndex - 1].start)

@@ -26,6 +26,7 @@ export const BAKERY = {
     { contains: ['wheat', 'dairy'], illustration: 'flatbread', kind: 'bread', names: 'naan, paratha, kulcha, bhatura' },
     {
       contains: ['wheat'],
+      illustration: 'bread',
       kind: 'bread',
       names: `roll, bun, bap, hoagie, kaiser, bolillo, telera, bialy, focaccia, fougasse, panini, crostini, bruschetta,
         hot dog bun = hotdog bun = hot dog roll, bao, mantou, crumpet, pikelet, sandwich, barm, stottie, bara brith,
@@ -34,6 +35,7 @@ export const BAKERY = {
     },
     {
       contains: ['wheat', 'sesame'],
+      illustration: 'bread',
       kind: 'bread',
       names: 'burger bun = hamburger bun = hamburger roll = burger roll, seeded bun, simit, everything bagel, manakish',
     },

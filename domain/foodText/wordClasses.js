@@ -11,7 +11,7 @@ export const DESCRIPTORS = createWordSet(`
   grated shredded crushed cracked crumbled cubed halved quartered torn peeled pitted trimmed rinsed drained beaten
   melted softened sifted packed squeezed toasted cooked uncooked cold warm chilled boiling lukewarm room temperature
   boneless skinless seedless lean salted unsalted unsweetened unwaxed unbleached whole full low reduced fat sodium
-  leftover
+  leftover mature sharp aged
 `)
 
 /** Words for a portion or part of a food, which do not identify it. */

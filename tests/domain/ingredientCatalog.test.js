@@ -49,7 +49,11 @@ describe('getIngredientIllustration', () => {
     expect(getIngredientIllustration(name)).toBe(expected)
   })
 
-  test.each(['lime', 'courgette', 'raspberries', 'black pepper', 'chicken stock', 'lemon myrtle', ''])(
+  test.each(['black pepper', 'Dijon mustard'])('depicts %j as an unlabelled jar', name => {
+    expect(getIngredientIllustration(name)).toBe('jar')
+  })
+
+  test.each(['lime', 'courgette', 'raspberries', 'chicken stock', 'lemon myrtle', ''])(
     'depicts no other food for %j',
     name => {
       expect(getIngredientIllustration(name)).toBe(NEUTRAL_ILLUSTRATION)
