@@ -43,7 +43,7 @@ export const MOOD_MESSAGES = {
       mild: 'Can you stay upright for ten minutes?',
       spicy: 'Cereal over the sink is not a plan.',
     },
-    intensityLabels: ['Yawning', 'Drooping', 'Running on fumes', 'Wiped out', 'Horizontal'],
+    intensityLabels: ['Yawning', 'Drooping', 'On fumes', 'Wiped out', 'Horizontal'],
     deckTitle: 'Something quick',
     loadingTitle: 'Finding the shortest way to bed',
     loadingLine: 'Counting the washing up…',

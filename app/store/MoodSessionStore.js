@@ -58,6 +58,12 @@ export class MoodSessionStore {
     return this.#getSessionSassLevel(this.#database.moodSessions.getRecord(recipe.sessionId))
   }
 
+  /** Returns the recipe's teaser, or an empty string if it was written to tease and sass is now off. */
+  getTeaser(recipe) {
+    const isTeasing = recipe.source === 'ai' && recipe.teaserSass !== 'off'
+    return isTeasing && this.getRecipeSassLevel(recipe) === 'off' ? '' : recipe.teaser
+  }
+
   /** The second argument of `rankRecipes` for `session`. */
   get rankingContext() {
     const { mood, usePantry } = this.session
@@ -95,10 +101,11 @@ export class MoodSessionStore {
     this.failureCode = null
     this.updateSession({ status: 'requesting' })
 
-    const result = await fetchSuggestions(this.#services.backendClient, this.#buildRequest(), { signal })
+    const request = this.#buildRequest()
+    const result = await fetchSuggestions(this.#services.backendClient, request, { signal })
     if (signal.aborted) return
     this.#abortController = null
-    runInAction(() => this.#storeSuggestions(result))
+    runInAction(() => this.#storeSuggestions(result, request.sass))
   }
 
   /** Aborts the running request. A session that has no cards yet is deleted. */
@@ -164,7 +171,7 @@ export class MoodSessionStore {
     }
   }
 
-  #storeSuggestions({ recipes, exclusions, failureCode }) {
+  #storeSuggestions({ recipes, exclusions, failureCode }, teaserSass) {
     const { session } = this
     const createdAt = createTimestamp()
     const rankedRecipes = rankRecipes(recipes, this.rankingContext).map(recipe =>
@@ -173,6 +180,7 @@ export class MoodSessionStore {
         id: this.#services.createId(),
         sessionId: session.id,
         status: 'suggested',
+        teaserSass,
         createdAt,
       }),
     )

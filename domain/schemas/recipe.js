@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { RECIPE_STATUSES } from '../enums.js'
+import { RECIPE_STATUSES, SASS_LEVELS } from '../enums.js'
 import { DISH_ILLUSTRATIONS } from '../illustrations.js'
 import { MAX_DIFFICULTY, MAX_STEP_LENGTH, MAX_STEP_MINUTES, MAX_TEASER_LENGTH } from '../limits.js'
 import {
@@ -39,6 +39,8 @@ export const recipeSchema = z.object({
   source: z.enum(['ai', 'user']),
   title: titleSchema,
   teaser: z.string().max(MAX_TEASER_LENGTH),
+  /** The sass level that a suggestion's teaser was requested at. */
+  teaserSass: z.enum(SASS_LEVELS).optional(),
   illustration: z.enum(DISH_ILLUSTRATIONS),
   moodTags: z.array(moodSchema),
   dietTags: z.array(dietSchema),

@@ -43,15 +43,19 @@ export function Screen({ accent = theme.colors.primary, isEdgeToEdge, children }
   )
 }
 
-/** The scrolling content of a screen, within its margins. It keeps the focused field above the keyboard. */
-export function ScreenBody({ contentContainerStyle, ...scrollViewProps }) {
+/**
+ * The scrolling content of a screen, within its margins. It keeps the focused field above the keyboard.
+ * `isEdgeToEdge` must match that of the `Screen`.
+ */
+export function ScreenBody({ isEdgeToEdge, contentContainerStyle, ...scrollViewProps }) {
+  const bottomInset = useBottomInset()
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
       bottomOffset={theme.sizes.mainButton}
       keyboardShouldPersistTaps='handled'
       style={styles.fill}
-      contentContainerStyle={[styles.body, contentContainerStyle]}
+      contentContainerStyle={[styles.body, isEdgeToEdge && { paddingBottom: bottomInset }, contentContainerStyle]}
       {...scrollViewProps}
     />
   )

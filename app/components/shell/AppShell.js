@@ -1,0 +1,72 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { ErrorBoundary } from 'react-error-boundary'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAppStore } from '../../context/AppStoreContext.js'
+import { OverlayProvider } from '../../context/OverlayContext.js'
+import { RootNavigator } from '../../navigation/RootNavigator.js'
+import { NAVIGATION_THEME } from '../../style/navigationTheme.js'
+import { theme } from '../../style/theme.js'
+import { HEADER_HEIGHT } from '../core/ScreenHeader.js'
+import { TimerOverlay } from '../timers/TimerOverlay.js'
+import { AppSnackbar } from './AppSnackbar.js'
+import { RecoveryView } from './RecoveryView.js'
+import { StorageNotice } from './StorageNotice.js'
+
+function RenderErrorView({ resetErrorBoundary }) {
+  return (
+    <RecoveryView
+      illustration='fire'
+      title='Something boiled over'
+      description='This screen stopped working. Your recipes, lists and timers are all still here.'
+      actionLabel='Back to the kitchen'
+      onAction={() => resetErrorBoundary()}
+    />
+  )
+}
+
+/** Shows the navigator with the overlays that belong to no screen, or the reason why the data did not load. */
+export const AppShell = observer(function AppShell() {
+  const appStore = useAppStore()
+  const insets = useSafeAreaInsets()
+
+  if (appStore.loadStatus === 'newer-format') {
+    return (
+      <RecoveryView
+        illustration='package'
+        title='Update Simmer Down'
+        description='Your cookbook was saved by a newer version of the app. It is untouched, and opens again once you update.'
+      />
+    )
+  }
+  if (appStore.loadStatus === 'failed') {
+    return (
+      <RecoveryView
+        illustration='book'
+        title='Your cookbook would not open'
+        description='This phone’s storage could not be read. Nothing was deleted.'
+        actionLabel='Try again'
+        onAction={() => appStore.loadData()}
+      />
+    )
+  }
+  return (
+    <ErrorBoundary FallbackComponent={RenderErrorView}>
+      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <OverlayProvider>
+          <RootNavigator />
+        </OverlayProvider>
+        <View style={[styles.notices, { top: insets.top + HEADER_HEIGHT }]}>
+          <StorageNotice />
+        </View>
+        <TimerOverlay />
+        <AppSnackbar />
+      </NavigationContainer>
+    </ErrorBoundary>
+  )
+})
+
+const styles = StyleSheet.create({
+  notices: { position: 'absolute', right: theme.spacing.lg, left: theme.spacing.lg, pointerEvents: 'box-none' },
+})
