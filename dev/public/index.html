@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <title>Simmer Down</title>
+  <meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+  <link rel="icon" href="data:," />
+  <style>
+    html,
+    body {
+      height: 100%;
+      margin: 0;
+      overflow: hidden;
+      overscroll-behavior: none;
+      background: #050404;
+    }
+    #root {
+      display: flex;
+      height: 100%;
+      max-width: 480px;
+      margin: 0 auto;
+      overflow: hidden;
+      background: #141110;
+    }
+    * {
+      scrollbar-width: none;
+    }
+  </style>
+  <div id="root"></div>
+  <!-- The optional closing body tag is omitted, because Expo injects the production entry point at that tag. -->
+  <script src="/dev/preview.bundle?platform=web&dev=true" defer></script>
+</html>
