@@ -1,0 +1,84 @@
+import { action, computed, makeObservable, observableRef } from 'mobx'
+import { memoizeByRecord } from '../../domain/memoizeByRecord.js'
+import { getRankingReasons } from '../../domain/ranking.js'
+import { getRecipePicks } from '../../domain/recipePicks.js'
+import { createRecipeSearch, filterRecipes } from '../../domain/recipeSearch.js'
+import { findConflicts } from '../../domain/restrictions.js'
+import { isKeptRecipe } from '../../domain/suggestions.js'
+
+const NO_FILTERS = { query: '', mood: null, diets: [] }
+
+const getConflictFinder = memoizeByRecord(preferences => memoizeByRecord(recipe => findConflicts(recipe, preferences)))
+
+/** Searches and filters the saved recipes, and chooses the recipe of "Pick for me". */
+export class CookbookStore {
+  filters = NO_FILTERS
+
+  #database
+  #recipeStore
+  #preferencesStore
+  #pantryStore
+  #moodPickerStore
+  #recipeSearch = createRecipeSearch()
+
+  constructor({ database, recipeStore, preferencesStore, pantryStore, moodPickerStore }) {
+    this.#database = database
+    this.#recipeStore = recipeStore
+    this.#preferencesStore = preferencesStore
+    this.#pantryStore = pantryStore
+    this.#moodPickerStore = moodPickerStore
+    makeObservable(this, {
+      filters: observableRef,
+      matchingRecipes: computed,
+      hasPicks: computed,
+      updateFilters: action,
+      clearFilters: action,
+    })
+  }
+
+  /** The saved recipes that match `filters`: title matches first, then newest first. */
+  get matchingRecipes() {
+    const recipes = filterRecipes(this.#recipeStore.savedRecipes, this.filters)
+    return this.#recipeSearch.searchRecipes(recipes, this.filters.query)
+  }
+
+  /** Whether `findPick` has a recipe to return. It ranks nothing and stops at the first recipe without a conflict. */
+  get hasPicks() {
+    return this.#recipeStore.recipes.some(recipe => isKeptRecipe(recipe) && this.getConflicts(recipe).length === 0)
+  }
+
+  /** Like `PreferencesStore.findConflicts`, cached until the recipe or the preferences change. */
+  getConflicts(recipe) {
+    return getConflictFinder(this.#preferencesStore.preferences)(recipe)
+  }
+
+  /** Returns `{ recipe, reason }` for the best saved or liked recipe outside `skippedIds`, or `null`. */
+  findPick({ mood, skippedIds = [] }) {
+    const { allergies, diets } = this.#preferencesStore.preferences
+    const recipeHistory = this.#recipeStore.recipes
+    const pantryNames = this.#moodPickerStore.choices.usePantry ? this.#pantryStore.names : []
+    const options = { mood, allergies, diets, pantryNames, cookLogs: this.#database.cookLogs.records, now: Date.now() }
+
+    for (const recipe of getRecipePicks(recipeHistory, options)) {
+      if (skippedIds.includes(recipe.id)) continue
+      // A recipe is not evidence in its own favor.
+      const otherRecipes = recipeHistory.filter(other => other !== recipe)
+      const reasons = getRankingReasons([recipe], { recipeHistory: otherRecipes, pantryNames })
+      return { recipe, reason: reasons.get(recipe.id) }
+    }
+    return null
+  }
+
+  updateFilters(changes) {
+    this.filters = { ...this.filters, ...changes }
+  }
+
+  clearFilters() {
+    this.filters = NO_FILTERS
+  }
+
+  handleErase() {
+    this.clearFilters()
+    this.#recipeSearch = createRecipeSearch()
+  }
+}
