@@ -52,7 +52,10 @@ export class CookbookStore {
     return getConflictFinder(this.#preferencesStore.preferences)(recipe)
   }
 
-  /** Returns `{ recipe, reason }` for the best saved or liked recipe outside `skippedIds`, or `null`. */
+  /**
+   * Returns `{ recipe, reason, moodTag }` for the best saved or liked recipe outside `skippedIds`, or `null`.
+   * `moodTag` is `mood` if the recipe has that tag, and otherwise its first tag.
+   */
   findPick({ mood, skippedIds = [] }) {
     const { allergies, diets } = this.#preferencesStore.preferences
     const recipeHistory = this.#recipeStore.recipes
@@ -64,7 +67,8 @@ export class CookbookStore {
       // A recipe is not evidence in its own favor.
       const otherRecipes = recipeHistory.filter(other => other !== recipe)
       const reasons = getRankingReasons([recipe], { recipeHistory: otherRecipes, pantryNames })
-      return { recipe, reason: reasons.get(recipe.id) }
+      const moodTag = recipe.moodTags.includes(mood) ? mood : recipe.moodTags[0]
+      return { recipe, reason: reasons.get(recipe.id), moodTag }
     }
     return null
   }

@@ -11,6 +11,7 @@ import { ActionButton } from '../core/ActionButton.js'
 import { ScreenBody, ScreenFooter } from '../core/Screen.js'
 import { StateMessage } from '../core/StateMessage.js'
 import { CookbookShortcuts } from './CookbookShortcuts.js'
+import { DraftBanner } from './DraftBanner.js'
 
 const NO_RESULTS_TITLE = 'No results'
 
@@ -26,6 +27,7 @@ export const EmptyCookbook = observer(function EmptyCookbook() {
   return (
     <>
       <ScreenBody>
+        <DraftBanner />
         <StateMessage
           illustration='book'
           sideIllustrations={['croissant', 'herb', 'tomato']}

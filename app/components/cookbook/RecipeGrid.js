@@ -9,6 +9,7 @@ import { theme } from '../../style/theme.js'
 import { CookbookFilters } from './CookbookFilters.js'
 import { CookbookShortcuts } from './CookbookShortcuts.js'
 import { NoResults } from './CookbookStates.js'
+import { DraftBanner } from './DraftBanner.js'
 import { RecipeTile } from './RecipeTile.js'
 
 /** At a font scale of 1. */
@@ -37,6 +38,7 @@ const GridHeader = observer(function GridHeader() {
       {filters.query === '' && matchingRecipes.length > 0 && (
         <View style={styles.shortcuts}>
           <CookbookShortcuts mood={filters.mood} />
+          <DraftBanner />
         </View>
       )}
     </View>
@@ -75,6 +77,7 @@ export const RecipeGrid = observer(function RecipeGrid() {
 const styles = StyleSheet.create({
   header: { marginHorizontal: -LIST_PADDING, paddingBottom: 2 },
   shortcuts: {
+    gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,
     paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.xs,

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useState } from 'react'
+import { ConfirmSheet } from '../core/ConfirmSheet.js'
+
+/** While `isEnabled`, asks before the screen is left by a button, the back swipe or Android's back button. */
+export function DiscardGuard({ isEnabled, title, description, onDiscard }) {
+  const navigation = useNavigation()
+  const [blockedAction, setBlockedAction] = useState(null)
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action))
+
+  function discardAndLeave() {
+    onDiscard?.()
+    navigation.dispatch(blockedAction)
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title={title}
+      description={description}
+      confirmLabel='Discard'
+      cancelLabel='Keep editing'
+      onConfirm={discardAndLeave}
+      onClose={() => setBlockedAction(null)}
+    />
+  )
+}

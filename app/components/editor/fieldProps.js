@@ -1,0 +1,22 @@
+import { DRAFT_ERROR_MESSAGES } from '../../messages/recipeEditor.js'
+
+/** Props of a `TextField` whose text wraps but holds no line break. */
+export const WRAPPING_LINE_PROPS = { multiline: true, returnKeyType: 'done', submitBehavior: 'blurAndSubmit' }
+
+/** Returns the `TextField` props that bind `field` of the draft of `form`. */
+export function getFieldProps(form, field) {
+  return {
+    value: form.draft[field],
+    error: DRAFT_ERROR_MESSAGES[form.getErrorCode(field)],
+    onChangeText: text => form.updateDraft({ [field]: text }),
+  }
+}
+
+/** Returns the `TextField` props that bind `field` of `row`. */
+export function getRowFieldProps(form, row, field) {
+  return {
+    value: row[field],
+    error: DRAFT_ERROR_MESSAGES[form.getErrorCode(field, row.id)],
+    onChangeText: text => form.updateRow(row, { [field]: text }),
+  }
+}
