@@ -38,11 +38,25 @@ export class PhotoStore {
     }
   }
 
+  /**
+   * Deletes those of `candidatePaths` that no record refers to. It waits until the latest changes are in storage,
+   * because a stored record may still refer to the file until then.
+   */
+  async deleteUnreferencedPhotos(candidatePaths) {
+    const { writeQueue } = this.#database
+    await writeQueue.flushChanges()
+    await when(() => !writeQueue.hasFailed)
+    const referencedPaths = new Set(this.#getReferencedPaths())
+    for (const photoPath of candidatePaths) {
+      if (!referencedPaths.has(photoPath)) this.#services.files.deleteDocument(photoPath)
+    }
+  }
+
   handleLaunch() {
     this.#services.files.deleteTemporaryFiles()
     reaction(
       () => this.#getReferencedPaths(),
-      (paths, previousPaths) => this.#deleteUnreferencedPhotos(previousPaths),
+      (paths, previousPaths) => this.deleteUnreferencedPhotos(previousPaths),
       { equals: compareShallow },
     )
   }
@@ -56,16 +70,5 @@ export class PhotoStore {
   #getReferencedPaths() {
     const { recipes, cookLogs } = this.#database
     return [...recipes.records, ...cookLogs.records].map(record => record.photoPath).filter(Boolean)
-  }
-
-  /** Waits until the change is in storage, because the stored record still refers to the file until then. */
-  async #deleteUnreferencedPhotos(candidatePaths) {
-    const { writeQueue } = this.#database
-    await writeQueue.flushChanges()
-    await when(() => !writeQueue.hasFailed)
-    const referencedPaths = new Set(this.#getReferencedPaths())
-    for (const photoPath of candidatePaths) {
-      if (!referencedPaths.has(photoPath)) this.#services.files.deleteDocument(photoPath)
-    }
   }
 }
