@@ -1,10 +1,11 @@
 import pluralize from 'pluralize'
 import { CATEGORIES } from './enums.js'
-import { restoreThirds } from './fractions.js'
+import { formatKitchenFraction, restoreThirds } from './fractions.js'
 import { getIngredientCategory, getIngredientKey } from './ingredientCatalog.js'
 import { splitTrailingUnit } from './ingredientLine/name.js'
 import { parseIngredientLine } from './ingredientParser.js'
 import { memoizeByText } from './memoizeByText.js'
+import { roundToTwoFigures } from './numberFormats.js'
 import { findUnit, isMetricUnit, normalizeUnit } from './units.js'
 
 /** In "leg of lamb" and "eggs (large)", the last word is not the noun that takes the plural. */
@@ -135,14 +136,27 @@ function parseTypedItem(text) {
   return { name: note ? nameWithNote : name, quantity: maxQuantity ?? quantity, unit }
 }
 
+const getProductName = ({ name, unit }) => (unit === 'can' || unit === 'tin' ? `canned ${name}` : name)
+
+/** Returns non-blank `text` without its amount: "eggs" for "6 eggs", and "canned tomatoes" for "2 cans tomatoes". */
+export function parseProductName(text) {
+  return getProductName(parseTypedItem(text.trim()))
+}
+
 /** Returns the addition for typed text such as "2 lemons", or `null` for blank text. */
 export function getTypedAddition(text) {
   if (text.trim() === '') return null
 
   const item = parseTypedItem(text.trim())
-  const isCanned = item.unit === 'can' || item.unit === 'tin'
-  const category = getIngredientCategory(isCanned ? `canned ${item.name}` : item.name)
-  return { ...item, category, recipeId: null, recipeTitle: null }
+  return { ...item, category: getIngredientCategory(getProductName(item)), recipeId: null, recipeTitle: null }
+}
+
+/** Returns the quantity to display. Only the long decimals that scaling leaves are rounded: 66.666… g becomes 67 g. */
+export function roundItemQuantity({ quantity, unit }) {
+  if (quantity === null) return null
+  const isShort = Number.isInteger(quantity) || Number(quantity.toPrecision(3)) === quantity
+  const isKitchenFraction = !isMetricUnit(unit) && formatKitchenFraction(quantity) !== null
+  return isShort || isKitchenFraction ? quantity : roundToTwoFigures(quantity)
 }
 
 /** Returns `[{ category, items }]` for the categories that have items, in aisle order. */

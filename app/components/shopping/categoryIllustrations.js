@@ -1,0 +1,15 @@
+export const CATEGORY_ILLUSTRATIONS = {
+  produce: 'greens',
+  'meat-fish': 'steak',
+  'dairy-eggs': 'milk',
+  bakery: 'baguette',
+  'dry-goods': 'rice',
+  canned: 'can',
+  baking: 'cupcake',
+  spices: 'salt',
+  condiments: 'olive',
+  snacks: 'pretzel',
+  frozen: 'ice',
+  drinks: 'juice',
+  other: 'basket',
+}
