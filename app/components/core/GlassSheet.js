@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AccentContext, useAccent } from '../../context/AccentContext.js'
 import { useOverlayActions } from '../../context/OverlayContext.js'
 import { useHardwareBack } from '../../hooks/useHardwareBack.js'
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused.js'
 import { theme } from '../../style/theme.js'
 import { AppText } from './AppText.js'
 import { BlurFill } from './BlurFill.js'
@@ -106,8 +107,10 @@ function MountedSheet({ isOpen, onClose, title, remark, children }) {
  *
  * @param remark A line in the chef's voice, under the title.
  */
-export function GlassSheet({ isOpen, ...sheetProps }) {
+export function GlassSheet({ isOpen: isRequested, ...sheetProps }) {
   const accent = useAccent()
+  // A notification can open another screen, which the sheet must not cover.
+  const isOpen = useIsScreenFocused() && isRequested
   // `openCount` keys the sheet, so that opening it again while it closes starts a new one.
   const [{ wasOpen, isMounted, openCount }, setState] = useState({ wasOpen: false, isMounted: false, openCount: 0 })
   if (isOpen !== wasOpen) setState({ wasOpen: isOpen, isMounted: true, openCount: isOpen ? openCount + 1 : openCount })

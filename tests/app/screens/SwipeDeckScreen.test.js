@@ -7,7 +7,10 @@ import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { buildDeckSeed, buildPantryItemFixture } from '../../support/recordFixtures.js'
 import { pressControl, renderApp } from '../../support/renderApp.js'
 
-const RECIPES = ['Roti', 'Naan'].map(title => buildRecipeFixture({ title, status: 'suggested' }))
+const RECIPES = [
+  buildRecipeFixture({ title: 'Roti', status: 'suggested' }),
+  buildRecipeFixture({ title: 'Naan', status: 'suggested', ingredients: [{ name: 'ghee' }] }),
+]
 
 async function openDeck({ note = '', ...seed } = {}) {
   const services = await renderApp(createSeededServices({ ...buildDeckSeed(RECIPES, { note }), ...seed }))
@@ -106,11 +109,11 @@ describe('cards', () => {
 
 describe('notices', () => {
   test('the deck says how many recipes were left out and why', async () => {
-    await openDeck({ preferences: { allergies: 'gluten' } })
+    await openDeck({ preferences: { allergies: 'dairy' } })
 
-    await pressControl('2 recipes left out: gluten')
+    await pressControl('1 recipe left out: dairy')
 
-    expect(screen.getByText('I spotted flour (gluten).')).toBeOnTheScreen()
+    expect(screen.getByText('I spotted ghee (dairy).')).toBeOnTheScreen()
   })
 
   test('the support card opens findahelpline.com', async () => {
