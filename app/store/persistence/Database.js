@@ -9,6 +9,9 @@ import {
 } from './format.js'
 import { WriteQueue } from './WriteQueue.js'
 
+// The time of AsyncStorage's `multiGet` is quadratic in the number of keys.
+const READ_BATCH_SIZE = 250
+
 /** Every stored record. Has one `Collection` property for each entry of `COLLECTION_FORMATS`, such as `recipes`. */
 export class Database {
   #storage
@@ -31,7 +34,7 @@ export class Database {
    * @throws NewerFormatError before anything is written, if a later release wrote the data.
    */
   async loadRecords() {
-    const storedValues = new Map(await this.#storage.multiGet(await this.#storage.getAllKeys()))
+    const storedValues = await this.#readAllValues()
     const storedVersion = Number(storedValues.get(FORMAT_VERSION_KEY))
     if (storedVersion > FORMAT_VERSION) throw new NewerFormatError(storedVersion)
     if (storedVersion !== FORMAT_VERSION) this.writeQueue.setItem(FORMAT_VERSION_KEY, String(FORMAT_VERSION))
@@ -58,6 +61,15 @@ export class Database {
     }
     this.#unmanagedKeys.forEach(key => this.writeQueue.removeItem(key))
     this.#unmanagedKeys.clear()
+  }
+
+  async #readAllValues() {
+    const keys = await this.#storage.getAllKeys()
+    const entries = []
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      entries.push(...(await this.#storage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))))
+    }
+    return new Map(entries)
   }
 
   #loadEntry(key, value) {
