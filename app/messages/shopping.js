@@ -26,7 +26,7 @@ export const EMPTY_LIST_REMARKS = {
 
 export const ITEM_FIELD_ERRORS = {
   name: 'Give the item a name.',
-  quantity: 'Use an amount above zero, like 2, 1.5 or 3/4.',
+  quantity: 'Use an amount above zero, like 2 or 1.5.',
 }
 
 /** Returns an empty string for a typed item without an amount, since bin bags are not bought "to taste". */

@@ -14,6 +14,16 @@ const DOUBLE_TAP_INTERVAL_MS = 1000
 const SHARED_FILE_NAME = 'shopping-list.txt'
 const EDITABLE_MERGE_FIELDS = ['name', 'quantity', 'unit', 'category']
 
+function haveSameLayout(items, otherItems) {
+  const matchesOtherItem = ({ id, name, category }, index) =>
+    id === otherItems[index].id && name === otherItems[index].name && category === otherItems[index].category
+  return items.length === otherItems.length && items.every(matchesOtherItem)
+}
+
+function groupAndSortItems(items) {
+  return groupItemsByCategory(items).map(group => ({ ...group, items: sortByName(group.items) }))
+}
+
 export class ShoppingStore {
   #collection
   #services
@@ -31,8 +41,8 @@ export class ShoppingStore {
     this.#recipeStore = recipeStore
     this.#snackbarStore = snackbarStore
     makeObservable(this, {
-      groups: computed,
-      listRows: computedStruct,
+      layoutItems: computed({ equals: haveSameLayout }),
+      listRows: computed,
       counts: computedStruct,
       addRecipe: action,
       addTypedItem: action,
@@ -46,13 +56,14 @@ export class ShoppingStore {
     return this.#collection.records
   }
 
-  get groups() {
-    return groupItemsByCategory(this.items).map(({ category, items }) => ({ category, items: sortByName(items) }))
+  /** `items` as of the last change that can move a row, so that checking an item does not sort the list again. */
+  get layoutItems() {
+    return this.items
   }
 
-  /** A heading for each aisle, followed by its items. It holds only ids, so checking an item leaves it unchanged. */
+  /** A heading for each aisle, followed by its items. A row holds only an id, and observes its own item. */
   get listRows() {
-    return this.groups.flatMap(({ category, items }) => [
+    return groupAndSortItems(this.layoutItems).flatMap(({ category, items }) => [
       { type: 'heading', id: category },
       ...items.map(({ id }, index) => ({ type: 'item', id, isFirst: index === 0, isLast: index === items.length - 1 })),
     ])
@@ -117,7 +128,7 @@ export class ShoppingStore {
   async shareList() {
     if (this.#detectDoubleTap('share')) return
     const { files, sharing } = this.#services
-    const text = formatShoppingListText(this.groups, this.#preferencesStore.getAmountOptions())
+    const text = formatShoppingListText(groupAndSortItems(this.items), this.#preferencesStore.getAmountOptions())
     try {
       const uri = files.createTemporaryFile(SHARED_FILE_NAME)
       files.appendToFile(uri, text)

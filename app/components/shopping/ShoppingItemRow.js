@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { formatList, joinDetails } from '../../messages/formatting.js'
 import { formatItemAmount } from '../../messages/shopping.js'
@@ -10,17 +10,30 @@ import { Icon } from '../core/Icon.js'
 import { Divider } from '../core/Panel.js'
 import { PressableScale } from '../core/PressableScale.js'
 
+// Beyond either limit, an amount beside the name would leave the name too narrow, so it moves below.
+const MAX_INLINE_FONT_SCALE = 1.2
+const MAX_INLINE_AMOUNT_LENGTH = 12
+
 function formatItemLabel({ name, haveIt, sourceRecipeTitles }, amount) {
   const sources = sourceRecipeTitles.length > 0 && `for ${formatList(sourceRecipeTitles)}`
   return [name, amount, haveIt && 'have it', sources].filter(Boolean).join(', ')
 }
 
-function HaveItBadge() {
+function ItemDetails({ amount, haveIt, style }) {
   return (
-    <View style={styles.badge}>
-      <AppText variant='caption' isBold color={theme.colors.success}>
-        have it
-      </AppText>
+    <View style={[styles.details, style]}>
+      {haveIt && (
+        <View style={styles.badge}>
+          <AppText variant='caption' isBold color={theme.colors.success}>
+            have it
+          </AppText>
+        </View>
+      )}
+      {Boolean(amount) && (
+        <AppText isMuted style={styles.amount}>
+          {amount}
+        </AppText>
+      )}
     </View>
   )
 }
@@ -28,10 +41,12 @@ function HaveItBadge() {
 /** One list item. The list is virtualized, so the rows of an aisle draw its panel together, by `isFirst` and `isLast`. */
 export const ShoppingItemRow = observer(function ShoppingItemRow({ itemId, isFirst, isLast, onEdit }) {
   const { preferencesStore, shoppingStore } = useAppStore()
+  const { fontScale } = useWindowDimensions()
   const item = shoppingStore.getItem(itemId)
   // The list can render a deleted item once more before it recycles the row.
   if (!item) return null
   const amount = formatItemAmount(item, preferencesStore.getAmountOptions())
+  const isAmountInline = fontScale <= MAX_INLINE_FONT_SCALE && amount.length <= MAX_INLINE_AMOUNT_LENGTH
 
   return (
     <View style={[styles.panelSegment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
@@ -47,6 +62,7 @@ export const ShoppingItemRow = observer(function ShoppingItemRow({ itemId, isFir
             <AppText isMuted={item.checked} style={item.checked && styles.checkedName}>
               {item.name}
             </AppText>
+            {!isAmountInline && <ItemDetails amount={amount} haveIt={item.haveIt} />}
             {item.sourceRecipeTitles.length > 0 && (
               <AppText variant='caption' isMuted>
                 {joinDetails(item.sourceRecipeTitles)}
@@ -55,14 +71,7 @@ export const ShoppingItemRow = observer(function ShoppingItemRow({ itemId, isFir
           </View>
         </CheckboxRow>
         <PressableScale aria-label={`Edit ${item.name}`} onPress={() => onEdit(item)} style={styles.editButton}>
-          <View style={styles.details}>
-            {item.haveIt && <HaveItBadge />}
-            {Boolean(amount) && (
-              <AppText isMuted style={styles.amount}>
-                {amount}
-              </AppText>
-            )}
-          </View>
+          {isAmountInline && <ItemDetails amount={amount} haveIt={item.haveIt} style={styles.inlineDetails} />}
           <Icon name='dots-vertical' size={18} color={theme.colors.outline} />
         </PressableScale>
       </View>
@@ -100,10 +109,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: theme.spacing.sm,
   },
-  amount: { flexShrink: 1, textAlign: 'right' },
+  inlineDetails: { justifyContent: 'flex-end' },
+  amount: { flexShrink: 1 },
   badge: {
     ...createSelectedStyle(theme.colors.success),
     paddingHorizontal: theme.spacing.sm,

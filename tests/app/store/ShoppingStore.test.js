@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate'
-import { reaction } from 'mobx'
+import { autorun, reaction } from 'mobx'
 import { createSeededServices, launchAppStore } from '../../support/launchAppStore.js'
 import { buildPantryItemFixture } from '../../support/recordFixtures.js'
 import { buildShoppingItemFixture } from '../../support/shoppingFixtures.js'
@@ -112,6 +112,19 @@ describe('clearChecked', () => {
 
     expect(shoppingStore.items).toEqual([{ ...CHECKED_LEMONS, updatedAt: expect.any(String) }])
   })
+})
+
+test.each([
+  [{ category: 'bakery' }, ['produce', CHECKED_LEMONS.id, 'bakery', EGG.id]],
+  [{ name: 'quail egg' }, ['produce', CHECKED_LEMONS.id, EGG.id]],
+])('updateItem with %j moves the row', async (changes, expectedIds) => {
+  const { shoppingStore } = await launchWithItems([{ ...EGG, category: 'produce' }, CHECKED_LEMONS])
+  let rowIds
+  autorun(() => (rowIds = shoppingStore.listRows.map(row => row.id)))
+
+  shoppingStore.updateItem(EGG.id, changes)
+
+  expect(rowIds).toEqual(expectedIds)
 })
 
 test('updateItem does not restore a removed item', async () => {
