@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { validatePastedText } from '../../domain/recipeDraft/validateDraft.js'
 import { ActionButton } from '../components/core/ActionButton.js'
 import { AppText } from '../components/core/AppText.js'
@@ -12,8 +12,11 @@ import { DiscardGuard } from '../components/editor/DiscardGuard.js'
 import { useAppStore } from '../context/AppStoreContext.js'
 import { DRAFT_ERROR_MESSAGES } from '../messages/recipeEditor.js'
 import { ROUTES } from '../navigation/routeNames.js'
+import { theme } from '../style/theme.js'
 
-const PLACEHOLDER = `Buttermilk pancakes
+const PLACEHOLDER = `For example:
+
+Buttermilk pancakes
 
 200 g flour
 1½ cups buttermilk
@@ -56,9 +59,13 @@ export function PasteRecipeScreen({ navigation }) {
       <ScreenHeader title='Paste a recipe'>
         <ActionButton label='Review' isSmall onPress={reviewRecipe} />
       </ScreenHeader>
+      {errorCode && (
+        <View style={styles.error}>
+          <FieldError message={DRAFT_ERROR_MESSAGES[errorCode]} />
+        </View>
+      )}
       <ScreenBody>
         <AppText isMuted>Paste the title, ingredients and steps. You can check everything before it is saved.</AppText>
-        <FieldError message={DRAFT_ERROR_MESSAGES[errorCode]} />
         <TextField
           label='Recipe text'
           placeholder={PLACEHOLDER}
@@ -89,5 +96,7 @@ export function PasteRecipeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // Outside the body, which a long paste scrolls to its end.
+  error: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.md },
   input: { minHeight: 280, maxHeight: 480 },
 })

@@ -35,7 +35,7 @@ export const PickForMeScreen = observer(function PickForMeScreen({ route }) {
       <ScreenHeader title='Pick for me' subtitle={pick && formatPickSource(pick, mood)} />
       <PickMoodRow selectedMood={mood} onChange={restartPicks} style={styles.moodRow} />
       {pick ? (
-        <PickCard pick={pick} onSkip={() => setSkippedIds(ids => [...ids, pick.recipe.id])} />
+        <PickCard pick={pick} mood={mood} onSkip={() => setSkippedIds(ids => [...ids, pick.recipe.id])} />
       ) : (
         <PicksFinished mood={mood} onRestart={() => restartPicks(mood)} />
       )}

@@ -1,3 +1,4 @@
+import { formatKitchenFraction } from '../fractions.js'
 import { groupIngredientsBySection } from '../ingredientSections.js'
 import { formatQuantityInput } from '../quantityParser.js'
 
@@ -33,13 +34,20 @@ export function addRequiredRows(draft, createId) {
   }
 }
 
+/** Returns "1½", because "1 1/2" reads as "11/2" in a narrow field. */
+function formatQuantityText(ingredient) {
+  return formatQuantityInput(ingredient).replace(/ ?(\d)\/(\d)/g, (_, numerator, denominator) =>
+    formatKitchenFraction(numerator / denominator),
+  )
+}
+
 /** Returns a row for each of `ingredients`, with a heading row wherever `sectionTitle` changes. */
 export function createIngredientRows(ingredients, createId) {
   return groupIngredientsBySection(ingredients).flatMap((section, sectionIndex) => {
     const rows = section.ingredients.map(ingredient => ({
       id: ingredient.id ?? createId(),
       kind: 'ingredient',
-      quantityText: formatQuantityInput(ingredient),
+      quantityText: formatQuantityText(ingredient),
       unit: ingredient.unit,
       name: ingredient.name,
       note: ingredient.note || null,

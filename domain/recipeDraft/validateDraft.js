@@ -3,6 +3,9 @@ import { parseQuantity } from '../quantityParser.js'
 import { MAX_RECIPE_TEXT_LENGTH } from '../recipeText.js'
 import { removeBlankRows } from './rows.js'
 
+/** Each line can become a row of inputs, and the editor renders every row. */
+export const MAX_PASTED_LINE_COUNT = 300
+
 const isBlank = text => text.trim() === ''
 
 function isIntegerText(text, min, max) {
@@ -61,5 +64,6 @@ export function validateDraft({ title, ingredientRows, stepRows, totalMinutesTex
 /** Returns the error code for the text of "Paste a list" or "Paste a recipe", or `null` if it can be parsed. */
 export function validatePastedText(text) {
   if (isBlank(text)) return 'pastedTextMissing'
-  return text.length > MAX_RECIPE_TEXT_LENGTH ? 'pastedTextTooLong' : null
+  const lineCount = text.split(/[\n\r]/).filter(line => !isBlank(line)).length
+  return text.length > MAX_RECIPE_TEXT_LENGTH || lineCount > MAX_PASTED_LINE_COUNT ? 'pastedTextTooLong' : null
 }

@@ -19,7 +19,7 @@ export function CookbookHeader() {
   const menuItems = [
     {
       label: 'Paste a recipe',
-      description: 'From a message, a note or a web page',
+      description: 'From a message or a web page',
       icon: 'content-paste',
       onPress: () => navigation.navigate(ROUTES.pasteRecipe),
     },

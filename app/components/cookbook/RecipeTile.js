@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { MAX_RATING } from '../../../domain/limits.js'
 import { useAppStore } from '../../context/AppStoreContext.js'
+import { useIsCompact } from '../../hooks/useIsCompact.js'
 import { formatList, formatMinutes } from '../../messages/formatting.js'
 import { ROUTES } from '../../navigation/routeNames.js'
 import { getMoodColor, theme } from '../../style/theme.js'
@@ -32,6 +33,7 @@ function TileCover({ recipe, mood }) {
 export const RecipeTile = observer(function RecipeTile({ recipe }) {
   const navigation = useNavigation()
   const { cookbookStore } = useAppStore()
+  const isCompact = useIsCompact()
   const mood = cookbookStore.filters.mood ?? recipe.moodTags[0]
   const conflictingFoods = cookbookStore.getConflicts(recipe).map(({ food }) => food)
   const warning = conflictingFoods.length > 0 && `Contains ${formatList(conflictingFoods)}`
@@ -48,7 +50,7 @@ export const RecipeTile = observer(function RecipeTile({ recipe }) {
       <TintGradient color={getMoodColor(mood)} />
       <TileCover recipe={recipe} mood={mood} />
       <View style={styles.texts}>
-        <AppText variant='subtitle' numberOfLines={3} style={styles.title}>
+        <AppText variant='subtitle' numberOfLines={3} style={isCompact ? styles.compactTitle : styles.title}>
           {recipe.title}
         </AppText>
         <AppText variant='small' isMuted>
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
   mood: { position: 'absolute', top: 9, right: 9 },
   texts: { gap: theme.spacing.xs, padding: theme.spacing.md, paddingTop: theme.spacing.sm },
   title: { lineHeight: 22 },
+  compactTitle: { fontSize: 18, lineHeight: 21 },
   warning: { flexDirection: 'row', gap: theme.spacing.xs },
   warningText: { flex: 1 },
 })

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native'
 import { createOptions, DIFFICULTY_LABELS } from '../../messages/labels.js'
 import { SegmentedControl } from '../core/SegmentedControl.js'
 import { FieldError, TextField } from '../core/TextField.js'
-import { getFieldProps, WRAPPING_LINE_PROPS } from './fieldProps.js'
+import { getFieldProps } from './fieldProps.js'
 import { FormSection } from './FormSection.js'
 import { MinutesField } from './MinutesField.js'
 import { ScrollAnchor } from './ScrollAnchor.js'
+import { WrappingField } from './WrappingField.js'
 
 const DIFFICULTY_OPTIONS = createOptions(DIFFICULTY_LABELS)
 
@@ -39,8 +40,7 @@ export const DetailsSection = observer(function DetailsSection({ form }) {
       </FormSection>
       <FormSection label='Tagline'>
         <ScrollAnchor name='teaser'>
-          <TextField
-            {...WRAPPING_LINE_PROPS}
+          <WrappingField
             {...getFieldProps(form, 'teaser')}
             label='Tagline'
             placeholder='One line to go under the title'

@@ -5,7 +5,8 @@ import { theme } from '../../style/theme.js'
 import { MAX_FONT_SCALE } from '../core/AppText.js'
 import { FieldError, TextField } from '../core/TextField.js'
 import { EditorRow, FIELD_GAP } from './EditorRow.js'
-import { getRowFieldProps, WRAPPING_LINE_PROPS } from './fieldProps.js'
+import { getRowFieldProps } from './fieldProps.js'
+import { WrappingField } from './WrappingField.js'
 
 /** The width of a digit at a font scale of 1. */
 const CHARACTER_WIDTH = 9.5
@@ -59,8 +60,7 @@ export const IngredientFields = observer(function IngredientFields({ form, row, 
           style={getWidthStyle(Math.max(row.unit.length, MIN_AMOUNT_LENGTH))}
           inputStyle={styles.input}
         />
-        <TextField
-          {...WRAPPING_LINE_PROPS}
+        <WrappingField
           {...nameProps}
           ref={nameRef}
           label={`Ingredient ${number} name`}
@@ -74,8 +74,7 @@ export const IngredientFields = observer(function IngredientFields({ form, row, 
       <FieldError message={quantityError} />
       <FieldError message={nameError} />
       {row.note !== null && (
-        <TextField
-          {...WRAPPING_LINE_PROPS}
+        <WrappingField
           {...getRowFieldProps(form, row, 'note')}
           label={`Ingredient ${number} note`}
           placeholder='Chopped, softened…'
@@ -91,8 +90,7 @@ export const IngredientFields = observer(function IngredientFields({ form, row, 
 export const HeadingField = observer(function HeadingField({ form, row, number, onOpenMenu }) {
   return (
     <EditorRow row={row} number={number} onOpenMenu={onOpenMenu}>
-      <TextField
-        {...WRAPPING_LINE_PROPS}
+      <WrappingField
         {...getRowFieldProps(form, row, 'title')}
         label={`Heading ${number}`}
         placeholder='Heading'

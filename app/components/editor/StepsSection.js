@@ -8,12 +8,13 @@ import { theme } from '../../style/theme.js'
 import { Chip } from '../core/Chip.js'
 import { MenuSheet } from '../core/MenuSheet.js'
 import { StepDisc } from '../core/StepDisc.js'
-import { FieldError, TextField } from '../core/TextField.js'
+import { FieldError } from '../core/TextField.js'
 import { EditorRow, EditorRowPanel } from './EditorRow.js'
-import { getRowFieldProps, WRAPPING_LINE_PROPS } from './fieldProps.js'
+import { getRowFieldProps } from './fieldProps.js'
 import { FormSection } from './FormSection.js'
 import { MinutesField } from './MinutesField.js'
 import { useRowMenu } from './useRowMenu.js'
+import { WrappingField } from './WrappingField.js'
 
 /** A chip that becomes a field when pressed, and stays one while its text is invalid. */
 const StepTimer = observer(function StepTimer({ form, row, number }) {
@@ -60,8 +61,7 @@ const StepFields = observer(function StepFields({ form, row, number, autoFocus, 
   const disc = <StepDisc number={number} style={styles.disc} />
   return (
     <EditorRow row={row} number={number} leading={disc} onOpenMenu={onOpenMenu}>
-      <TextField
-        {...WRAPPING_LINE_PROPS}
+      <WrappingField
         {...getRowFieldProps(form, row, 'text')}
         label={`Step ${number}`}
         placeholder={number === 1 ? 'What comes first?' : 'And then?'}

@@ -4,11 +4,11 @@ import { getDraftIllustration } from '../../../domain/recipeDraft/applyDraft.js'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { getMoodColor, theme } from '../../style/theme.js'
 import { ServingsStepper } from '../core/ServingsStepper.js'
-import { TextField } from '../core/TextField.js'
-import { getFieldProps, WRAPPING_LINE_PROPS } from './fieldProps.js'
+import { getFieldProps } from './fieldProps.js'
 import { FormSection } from './FormSection.js'
 import { IllustrationPicker } from './IllustrationPicker.js'
 import { ScrollAnchor } from './ScrollAnchor.js'
+import { WrappingField } from './WrappingField.js'
 
 /** The title, illustration and servings. */
 export const TitleSection = observer(function TitleSection({ form }) {
@@ -19,8 +19,7 @@ export const TitleSection = observer(function TitleSection({ form }) {
     <>
       <FormSection label='Title'>
         <ScrollAnchor name='title' style={styles.row}>
-          <TextField
-            {...WRAPPING_LINE_PROPS}
+          <WrappingField
             {...getFieldProps(form, 'title')}
             label='Title'
             placeholder='What do you call it?'

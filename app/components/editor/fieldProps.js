@@ -1,8 +1,5 @@
 import { DRAFT_ERROR_MESSAGES } from '../../messages/recipeEditor.js'
 
-/** Props of a `TextField` whose text wraps but holds no line break. */
-export const WRAPPING_LINE_PROPS = { multiline: true, returnKeyType: 'done', submitBehavior: 'blurAndSubmit' }
-
 /** Returns the `TextField` props that bind `field` of the draft of `form`. */
 export function getFieldProps(form, field) {
   return {

@@ -16,7 +16,7 @@ import { SwipeCard } from '../deck/SwipeCard.js'
 const SKIP_DIRECTION = -1
 
 /** A result of `findPick` as a card of the deck. A swipe to the right is "Cook this", and to the left "Another". */
-export function PickCard({ pick: { recipe, reason, moodTag }, onSkip }) {
+export function PickCard({ pick: { recipe, reason, moodTag }, mood, onSkip }) {
   const navigation = useNavigation()
   const { haptics } = useServices()
   const startCooking = useStartCooking()
@@ -30,7 +30,7 @@ export function PickCard({ pick: { recipe, reason, moodTag }, onSkip }) {
     haptics.playImpact()
     setSwipeCount(count => count + 1)
     if (direction === SKIP_DIRECTION) onSkip()
-    else startCooking(recipe)
+    else startCooking(recipe, { mood })
   }
 
   return (
@@ -60,7 +60,7 @@ export function PickCard({ pick: { recipe, reason, moodTag }, onSkip }) {
         <ActionButton
           label='Cook this'
           icon='pot-steam-outline'
-          onPress={() => startCooking(recipe)}
+          onPress={() => startCooking(recipe, { mood })}
           style={styles.button}
         />
       </ScreenFooter>
