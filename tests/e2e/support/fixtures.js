@@ -8,10 +8,12 @@ export const test = baseTest.extend({
   safeAreaInsets: [{}, { option: true }],
   backendEnvironment: [{}, { option: true }],
 
-  /** The real backend on a free loopback port, with its `stubModel` and `stubProducts`. */
+  /** The real backend on a free loopback port, with its `stubModel`, `stubProducts` and `logLines`. */
   backend: async ({ backendEnvironment }, provideFixture) => {
-    const backend = await startBackend({ environment: backendEnvironment })
-    await provideFixture(backend)
+    const logLines = []
+    const logStream = { write: line => logLines.push(line) }
+    const backend = await startBackend({ environment: backendEnvironment, logStream })
+    await provideFixture({ ...backend, logLines })
     await backend.close()
   },
 
