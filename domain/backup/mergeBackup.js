@@ -1,5 +1,4 @@
 import { getIngredientKey } from '../ingredientCatalog.js'
-import { listPhotoPaths } from './format.js'
 import { mergePreferences } from './mergePreferences.js'
 
 const indexById = records => new Map(records.map(record => [record.id, record]))
@@ -24,6 +23,14 @@ function selectPantryItems(localItems, backupItems) {
   return items.length === 0 ? [] : [...items, ...selectPantryItems(applyWrites(localItems, items), backupItems)]
 }
 
+/** Returns the phone's CookLogs that lost their `recipeId` to a deletion which the restore undoes, linked again. */
+function relinkCookLogs(localCookLogs, backupCookLogs, recipeIds) {
+  const backupById = indexById(backupCookLogs)
+  return localCookLogs
+    .filter(({ id, recipeId }) => recipeId === null && recipeIds.has(backupById.get(id)?.recipeId))
+    .map(cookLog => ({ ...cookLog, recipeId: backupById.get(cookLog.id).recipeId }))
+}
+
 /**
  * Returns what a restore must write. It changes neither argument, and applying its result twice changes nothing.
  *
@@ -34,9 +41,7 @@ function selectPantryItems(localItems, backupItems) {
  * @param local The phone's `{ preferences, recipes, cookLogs, pantryItems, shoppingItems }`, with recipes of every
  *   status. Before onboarding, `preferences` is `DEFAULT_PREFERENCES`.
  * @param backup The `records` from `readBackup`.
- * @returns `{ preferences, recipes, cookLogs, pantryItems, shoppingItems, photoPaths, obsoletePhotoPaths }`.
- *   `preferences` is `null` if unchanged. Copy `photoPaths` out of the backup before writing the records, and delete
- *   `obsoletePhotoPaths`, which only replaced records referred to, afterwards.
+ * @returns `{ preferences, recipes, cookLogs, pantryItems, shoppingItems }`. `preferences` is `null` if unchanged.
  */
 export function mergeBackup(local, backup) {
   const localRecipesById = indexById(local.recipes)
@@ -44,18 +49,13 @@ export function mergeBackup(local, backup) {
   const keepLocalSession = recipe => ({ ...recipe, sessionId: localRecipesById.get(recipe.id)?.sessionId ?? null })
   const clearDanglingRecipeId = record => (recipeIds.has(record.recipeId) ? record : { ...record, recipeId: null })
 
-  const recipes = selectNewerRecords(local.recipes, backup.recipes).map(keepLocalSession)
-  const cookLogs = selectNewerRecords(local.cookLogs, backup.cookLogs).map(clearDanglingRecipeId)
-  const usedPhotoPaths = new Set(
-    listPhotoPaths({ recipes: applyWrites(local.recipes, recipes), cookLogs: applyWrites(local.cookLogs, cookLogs) }),
-  )
+  const newerCookLogs = selectNewerRecords(local.cookLogs, backup.cookLogs).map(clearDanglingRecipeId)
+  const relinkedCookLogs = relinkCookLogs(local.cookLogs, backup.cookLogs, recipeIds)
   return {
     preferences: mergePreferences(local.preferences, backup.preferences),
-    recipes,
-    cookLogs,
+    recipes: selectNewerRecords(local.recipes, backup.recipes).map(keepLocalSession),
+    cookLogs: applyWrites(relinkedCookLogs, newerCookLogs),
     pantryItems: selectPantryItems(local.pantryItems, backup.pantryItems),
     shoppingItems: selectNewerRecords(local.shoppingItems, backup.shoppingItems).map(clearDanglingRecipeId),
-    photoPaths: listPhotoPaths({ recipes, cookLogs }),
-    obsoletePhotoPaths: listPhotoPaths(local).filter(photoPath => !usedPhotoPaths.has(photoPath)),
   }
 }

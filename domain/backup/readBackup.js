@@ -1,6 +1,7 @@
 import { parseJsonBytes } from '../archive/json.js'
 import { isZip, listZipEntries } from '../archive/zipReader.js'
 import { IMPORT_ERROR_CODES, ImportError } from '../importError.js'
+import { countRecords } from './countRecords.js'
 import { BACKUP_FORMAT_VERSION, RECORDS_PATH, backupSchema, listPhotoPaths, versionSchema } from './format.js'
 
 const { corrupt, foreignFile, newerFormat, truncated } = IMPORT_ERROR_CODES
@@ -31,9 +32,8 @@ function parseRecordsEntry(entry) {
  * @param bytes The file as a Uint8Array. It must stay unchanged while the result is in use.
  * @param options.onProgress Receives the completed fraction, from 0 to 1, and is awaited. To keep the screen
  *   responsive, return a promise that a timer resolves; to cancel, reject it.
- * @returns `{ createdAt, records, counts, readPhoto }`. `records` is the input of `mergeBackup`. `counts` is
- *   `{ recipes, cookLogs, pantryItems, shoppingItems, photos }`. `readPhoto(photoPath)` synchronously returns the
- *   Uint8Array of any `photoPath` in `records`.
+ * @returns `{ createdAt, records, counts, readPhoto }`. `records` is the input of `mergeBackup`, and `counts` is from
+ *   `countRecords`. `readPhoto(photoPath)` synchronously returns the Uint8Array of any `photoPath` in `records`.
  * @throws {ImportError} `foreignFile`, `truncated`, `corrupt`, `newerFormat`, `fileTooLarge`, `expandedTooLarge` or
  *   `tooManyEntries`.
  */
@@ -56,12 +56,5 @@ export async function readBackup(bytes, { onProgress } = {}) {
   }
   await onProgress?.(1)
 
-  const counts = {
-    recipes: records.recipes.length,
-    cookLogs: records.cookLogs.length,
-    pantryItems: records.pantryItems.length,
-    shoppingItems: records.shoppingItems.length,
-    photos: photoPaths.length,
-  }
-  return { createdAt, records, counts, readPhoto }
+  return { createdAt, records, counts: countRecords(records), readPhoto }
 }

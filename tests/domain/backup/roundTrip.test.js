@@ -69,7 +69,7 @@ describe('backup and restore', () => {
       const backup = await readBackup(await buildBackupBytes(records))
       const changes = mergeBackup(buildRecords(), backup.records)
       expect(applyChanges(buildRecords(), changes)).toEqual(records)
-      expect(changes.photoPaths.map(backup.readPhoto)).toEqual(listPhotoPaths(records).map(buildPhotoBytes))
+      expect(listPhotoPaths(changes).map(backup.readPhoto)).toEqual(listPhotoPaths(records).map(buildPhotoBytes))
     })
     await fc.assert(property, { seed: 7 })
   })
@@ -77,9 +77,7 @@ describe('backup and restore', () => {
   test('a second restore writes nothing', () => {
     const property = fc.property(recordsArbitrary, recordsArbitrary, (local, backup) => {
       const restoredRecords = applyChanges(local, mergeBackup(local, backup))
-      expect(mergeBackup(restoredRecords, backup)).toEqual(
-        buildRecords({ preferences: null, photoPaths: [], obsoletePhotoPaths: [] }),
-      )
+      expect(mergeBackup(restoredRecords, backup)).toEqual(buildRecords({ preferences: null }))
     })
     fc.assert(property, { seed: 7, numRuns: 500 })
   })
