@@ -1,8 +1,10 @@
 import { MAX_RATING } from './limits.js'
 import { rankRecipes } from './ranking.js'
-import { findConflicts } from './restrictions.js'
+import { hasConflicts } from './restrictions.js'
+import { isKeptRecipe } from './suggestions.js'
+import { DAY_MS } from './time.js'
 
-const RECENTLY_COOKED_MS = 3 * 24 * 60 * 60 * 1000
+const RECENTLY_COOKED_MS = 3 * DAY_MS
 const NEUTRAL_RATING = 3
 
 function getRecentlyCookedIds(cookLogs, now) {
@@ -37,11 +39,11 @@ function groupByPriority(recipes, options) {
  * @param options.now The current time, as a Date, an ISO string or epoch milliseconds.
  */
 export function* getRecipePicks(recipeHistory, { mood, cookLogs = [], allergies = '', diets = [], pantryNames, now }) {
-  const candidates = recipeHistory.filter(({ status }) => status === 'saved' || status === 'liked')
+  const candidates = recipeHistory.filter(isKeptRecipe)
   const recentlyCookedIds = getRecentlyCookedIds(cookLogs, now)
   for (const group of groupByPriority(candidates, { mood, recentlyCookedIds })) {
     for (const recipe of rankRecipes(group, { recipeHistory, mood, pantryNames })) {
-      if (findConflicts(recipe, { allergies, diets }).length === 0) yield recipe
+      if (!hasConflicts(recipe, { allergies, diets })) yield recipe
     }
   }
 }

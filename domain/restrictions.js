@@ -1,7 +1,7 @@
 import { parseAllergies } from './allergyText.js'
 import { DIET_GROUPS, FOOD_GROUPS, isWithinGroups } from './catalog/groups.js'
 import { findPhrases, selectLongestRanges } from './foodText/phrases.js'
-import { analyzeRecipe } from './foodText/recipeFoods.js'
+import { analyzeIngredient, analyzeRecipe } from './foodText/recipeFoods.js'
 import { createRelatedFoodPredicate } from './foodText/relatedFoods.js'
 import { containsPhrase } from './foodText/tokens.js'
 import { getIngredientKey } from './ingredientCatalog.js'
@@ -18,6 +18,10 @@ function createRestriction({ label, groups = [], foodNames = [], typedPhrases = 
 const getAllergyRestrictions = memoizeByText(text => parseAllergies(text).map(createRestriction))
 
 const getDietRestriction = memoizeByText(diet => createRestriction({ label: diet, groups: DIET_GROUPS[diet] }))
+
+function getRestrictions(allergies = '', diets = []) {
+  return [...getAllergyRestrictions(allergies), ...diets.map(getDietRestriction)]
+}
 
 function getFoodText({ text, tokens, isIngredientName }, { startIndex, endIndex }) {
   return isIngredientName ? text.trim() : text.slice(tokens[startIndex].start, tokens[endIndex - 1].end).toLowerCase()
@@ -51,11 +55,22 @@ function findRestrictionConflicts(passages, restriction) {
  * `allergies` or one of `diets` excludes. `food` is worded as in the recipe. `restriction` is the label from
  * parseAllergies or the diet.
  */
-export function findConflicts(recipe, { allergies = '', diets = [] }) {
-  const restrictions = [...getAllergyRestrictions(allergies), ...diets.map(getDietRestriction)]
+export function findConflicts(recipe, { allergies, diets }) {
+  const restrictions = getRestrictions(allergies, diets)
   if (restrictions.length === 0) return []
   const passages = analyzeRecipe(recipe)
   return restrictions.flatMap(restriction => findRestrictionConflicts(passages, restriction))
+}
+
+/** Returns whether `findConflicts` finds anything. It stops at a conflicting ingredient, without reading the steps. */
+export function hasConflicts(recipe, { allergies, diets }) {
+  const restrictions = getRestrictions(allergies, diets)
+  if (restrictions.length === 0) return false
+  const isExcludedIngredient = ingredient => {
+    const passages = analyzeIngredient(ingredient)
+    return restrictions.some(restriction => findExcludedFoods(passages, restriction).length > 0)
+  }
+  return recipe.ingredients.some(isExcludedIngredient) || findConflicts(recipe, { allergies, diets }).length > 0
 }
 
 /** Returns `recipe.dietTags` without the tags that the recipe's foods contradict. */

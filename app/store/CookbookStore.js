@@ -1,14 +1,11 @@
 import { action, computed, makeObservable, observableRef } from 'mobx'
-import { memoizeByRecord } from '../../domain/memoizeByRecord.js'
 import { getRankingReasons } from '../../domain/ranking.js'
 import { getRecipePicks } from '../../domain/recipePicks.js'
 import { createRecipeSearch, filterRecipes } from '../../domain/recipeSearch.js'
-import { findConflicts } from '../../domain/restrictions.js'
+import { hasConflicts } from '../../domain/restrictions.js'
 import { isKeptRecipe } from '../../domain/suggestions.js'
 
 const NO_FILTERS = { query: '', mood: null, diets: [] }
-
-const getConflictFinder = memoizeByRecord(preferences => memoizeByRecord(recipe => findConflicts(recipe, preferences)))
 
 /** Searches and filters the saved recipes, and chooses the recipe of "Pick for me". */
 export class CookbookStore {
@@ -44,12 +41,9 @@ export class CookbookStore {
 
   /** Whether `findPick` has a recipe to return. It ranks nothing and stops at the first recipe without a conflict. */
   get hasPicks() {
-    return this.#recipeStore.recipes.some(recipe => isKeptRecipe(recipe) && this.getConflicts(recipe).length === 0)
-  }
-
-  /** Like `PreferencesStore.findConflicts`, cached until the recipe or the preferences change. */
-  getConflicts(recipe) {
-    return getConflictFinder(this.#preferencesStore.preferences)(recipe)
+    return this.#recipeStore.recipes.some(
+      recipe => isKeptRecipe(recipe) && !hasConflicts(recipe, this.#preferencesStore.preferences),
+    )
   }
 
   /**

@@ -1,6 +1,9 @@
 import { computed, makeObservable } from 'mobx'
+import { memoizeByRecord } from '../../domain/memoizeByRecord.js'
 import { findConflicts } from '../../domain/restrictions.js'
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '../../domain/schemas/preferences.js'
+
+const getConflictFinder = memoizeByRecord(preferences => memoizeByRecord(recipe => findConflicts(recipe, preferences)))
 
 export class PreferencesStore {
   #collection
@@ -26,8 +29,9 @@ export class PreferencesStore {
     return { scaleFactor, locale: this.#locale.languageTag, measurementSystem: this.preferences.measurementSystem }
   }
 
+  /** The result is cached until the recipe or the preferences change. */
   findConflicts(recipe) {
-    return findConflicts(recipe, this.preferences)
+    return getConflictFinder(this.preferences)(recipe)
   }
 
   updatePreferences(changes) {

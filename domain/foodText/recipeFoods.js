@@ -56,7 +56,8 @@ function findLabelGroups(tokens) {
     .flatMap(qualifier => qualifier.removedGroups)
 }
 
-function analyzeIngredient({ name, note }) {
+/** Returns the passages of one ingredient: its name and its note. See `analyzeRecipe`. */
+export function analyzeIngredient({ name, note }) {
   const { tokens, matches } = analyzeIngredientName(name)
   const { tokens: noteTokens, matches: noteMatches } = analyzeNote(note ?? '')
   // In "butter or margarine (vegan)" the label may apply to one food only.

@@ -32,10 +32,10 @@ function TileCover({ recipe, mood }) {
 /** A cell of the Cookbook grid. It has the color of the mood filter, or else of the recipe's first mood tag. */
 export const RecipeTile = observer(function RecipeTile({ recipe }) {
   const navigation = useNavigation()
-  const { cookbookStore } = useAppStore()
+  const { cookbookStore, preferencesStore } = useAppStore()
   const isCompact = useIsCompact()
   const mood = cookbookStore.filters.mood ?? recipe.moodTags[0]
-  const conflictingFoods = cookbookStore.getConflicts(recipe).map(({ food }) => food)
+  const conflictingFoods = preferencesStore.findConflicts(recipe).map(({ food }) => food)
   const warning = conflictingFoods.length > 0 && `Contains ${formatList(conflictingFoods)}`
   const summary = formatMinutes(recipe.totalMinutes) || `Serves ${recipe.baseServings}`
   const isRated = recipe.rating > 0
