@@ -1,6 +1,7 @@
 import { AxiosError, create, isCancel } from 'axios'
 import { z } from 'zod'
 import { LOOKUP_TIMEOUT_MS, RECIPE_REQUEST_TIMEOUT_MS } from '../../domain/limits.js'
+import { BackendError } from './BackendError.js'
 
 // Each recipe is validated on its own later, so that an invalid one costs only itself.
 const recipesResponseSchema = z.object({ recipes: z.array(z.unknown()) })
@@ -13,18 +14,6 @@ const playlistsResponseSchema = z.object({
 })
 
 const ERROR_CODES_BY_STATUS = { 400: 'bad-request', 404: 'not-found', 429: 'rate-limited' }
-
-/**
- * `code` is 'unconfigured', 'cancelled', 'timeout', 'network', 'bad-request', 'not-found', 'rate-limited', 'server'
- * or 'invalid-response'.
- */
-export class BackendError extends Error {
-  constructor(code, options) {
-    super(`Backend request failed with code "${code}"`, options)
-    this.name = 'BackendError'
-    this.code = code
-  }
-}
 
 function getErrorCode(axiosError) {
   if (isCancel(axiosError)) return 'cancelled'

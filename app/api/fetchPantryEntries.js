@@ -1,5 +1,5 @@
 import { cleanPantryName } from '../../domain/pantryItems.js'
-import { BackendError } from './BackendClient.js'
+import { BackendError } from './BackendError.js'
 
 const MAX_UPLOAD_SIDE_PX = 1024
 

@@ -1,6 +1,6 @@
 import { DECK_SIZE, MAX_ALLERGIES_LENGTH, MAX_REQUEST_LIST_LENGTH, MIN_DECK_SIZE } from '../../domain/limits.js'
 import { selectSuggestions } from '../../domain/suggestions.js'
-import { BackendError } from './BackendClient.js'
+import { BackendError } from './BackendError.js'
 
 /** Cuts `request` to the backend's limits. Its lists are ordered newest first. */
 function limitRequest(request) {

@@ -1,4 +1,4 @@
-import { BackendError } from '../../app/api/BackendClient.js'
+import { BackendError } from '../../app/api/BackendError.js'
 import { createRecipe } from '../../domain/createRecipe.js'
 import { DECK_SIZE } from '../../domain/limits.js'
 import { createTimestamp } from '../../domain/time.js'

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
-import { BackendError } from '../../../app/api/BackendClient.js'
+import { BackendError } from '../../../app/api/BackendError.js'
 import { dragTopCard, getTopCard, getTopCardTitle } from '../../support/deckActions.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { BackendError } from '../../../app/api/BackendClient.js'
+import { BackendError } from '../../../app/api/BackendError.js'
 import { EMPTY_LIST_REMARKS } from '../../../app/messages/shopping.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildPantryItemFixture } from '../../support/recordFixtures.js'

@@ -1,4 +1,4 @@
-import { BackendError } from '../../../app/api/BackendClient.js'
+import { BackendError } from '../../../app/api/BackendError.js'
 import { recipeRequestSchema } from '../../../domain/schemas/recipeRequest.js'
 import { createSeededServices, launchAppStore, restartAppStore } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'

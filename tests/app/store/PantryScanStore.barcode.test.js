@@ -1,4 +1,4 @@
-import { BackendError } from '../../../app/api/BackendClient.js'
+import { BackendError } from '../../../app/api/BackendError.js'
 import { launchAppStore } from '../../support/launchAppStore.js'
 
 const OAT_MILK_BARCODE = '036000291452'

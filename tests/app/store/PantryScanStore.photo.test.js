@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { setImmediate as flushPromises } from 'node:timers/promises'
 import { strFromU8 } from 'fflate'
-import { BackendError } from '../../../app/api/BackendClient.js'
+import { BackendError } from '../../../app/api/BackendError.js'
 import { launchAppStore, restartAppStore } from '../../support/launchAppStore.js'
 
 const scanPhoto = ({ pantryScanStore, services }) => pantryScanStore.scanPhoto(services.camera.capturePhoto)
