@@ -39,7 +39,7 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name={ROUTES.swipeDeck} component={SwipeDeckScreen} options={WITHOUT_BACK_SWIPE} />
           <Stack.Screen name={ROUTES.recipeDetail} component={RecipeDetailScreen} />
           <Stack.Screen name={ROUTES.likedRecipes} component={LikedRecipesScreen} />
-          <Stack.Screen name={ROUTES.pickForMe} component={PickForMeScreen} />
+          <Stack.Screen name={ROUTES.pickForMe} component={PickForMeScreen} options={WITHOUT_BACK_SWIPE} />
           <Stack.Screen name={ROUTES.recipeEditor} component={RecipeEditorScreen} />
           <Stack.Screen name={ROUTES.pasteRecipe} component={PasteRecipeScreen} />
           <Stack.Screen name={ROUTES.importRecipes} component={ImportRecipesScreen} />

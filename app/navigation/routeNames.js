@@ -8,7 +8,7 @@ export const ROUTES = {
   likedRecipes: 'LikedRecipes',
   /** Params: `{ mood }`. */
   pickForMe: 'PickForMe',
-  /** Params: `{ recipeId }` to edit, or none for a new recipe. */
+  /** Params: `{ recipeId }` to edit, `{ isPasted }` to review pasted text, or none for a new recipe. */
   recipeEditor: 'RecipeEditor',
   pasteRecipe: 'PasteRecipe',
   importRecipes: 'ImportRecipes',

@@ -21,6 +21,7 @@ function renderRecipe({ item }) {
 /** The liked recipes of every deck that are not in the cookbook. */
 export const LikedRecipesScreen = observer(function LikedRecipesScreen({ navigation }) {
   const { likedRecipes } = useAppStore().recipeStore
+  const bottomInset = useBottomInset()
 
   if (likedRecipes.length === 0) {
     return (
@@ -41,9 +42,14 @@ export const LikedRecipesScreen = observer(function LikedRecipesScreen({ navigat
     )
   }
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <ScreenHeader title='Liked recipes' subtitle={`${formatCount(likedRecipes.length, 'recipe')} not saved yet`} />
-      <FlashList data={likedRecipes} keyExtractor={recipe => recipe.id} renderItem={renderRecipe} />
+      <FlashList
+        data={likedRecipes}
+        keyExtractor={recipe => recipe.id}
+        renderItem={renderRecipe}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
     </Screen>
   )
 })

@@ -21,6 +21,10 @@
       overflow: hidden;
       background: #141110;
     }
+    /* A phone grows a multiline input with its text. */
+    textarea {
+      field-sizing: content;
+    }
     * {
       scrollbar-width: none;
     }

@@ -11,7 +11,9 @@ export const HEADER_HEIGHT = theme.spacing.sm + theme.sizes.touchTarget + theme.
 export function TabHeader({ title, children }) {
   return (
     <View style={styles.header}>
-      <DisplayTitle style={styles.titles}>{title}</DisplayTitle>
+      <DisplayTitle numberOfLines={1} adjustsFontSizeToFit style={[styles.titles, styles.tabTitle]}>
+        {title}
+      </DisplayTitle>
       {children}
     </View>
   )
@@ -51,4 +53,6 @@ const styles = StyleSheet.create({
     paddingBottom: theme.spacing.md,
   },
   titles: { flex: 1 },
+  // A line limit clips the descenders of the serif font without this padding.
+  tabTitle: { marginLeft: -theme.spacing.xs, paddingLeft: theme.spacing.xs, paddingVertical: 3 },
 })
