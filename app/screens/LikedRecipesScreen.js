@@ -7,6 +7,7 @@ import { ScreenHeader } from '../components/core/ScreenHeader.js'
 import { StateMessage } from '../components/core/StateMessage.js'
 import { LikedRecipeRow } from '../components/recipe/LikedRecipeRow.js'
 import { useAppStore } from '../context/AppStoreContext.js'
+import { useBottomInset } from '../hooks/useBottomInset.js'
 import { formatCount } from '../messages/formatting.js'
 import { theme } from '../style/theme.js'
 
