@@ -15,7 +15,7 @@ const FINISH_MESSAGES = {
   spicy: {
     title: 'Well, it’s food.',
     remark: 'The smoke alarm is as surprised as I am.',
-    afterDuration: 'and not a peep from the smoke alarm.',
+    afterDuration: 'and no fire brigade.',
   },
 }
 

@@ -17,7 +17,7 @@ import { ConflictWarning } from '../components/recipe/ConflictWarning.js'
 import { useAppStore } from '../context/AppStoreContext.js'
 import { useGoBackWhen } from '../hooks/useGoBackWhen.js'
 import { useStartCooking } from '../hooks/useStartCooking.js'
-import { formatLongDate } from '../messages/dates.js'
+import { formatDate } from '../messages/dates.js'
 import { formatCookingDuration } from '../messages/journal.js'
 import { ROUTES } from '../navigation/routeNames.js'
 import { getMoodColor } from '../style/theme.js'
@@ -35,7 +35,7 @@ export const JournalEntryScreen = observer(function JournalEntryScreen({ navigat
 
   return (
     <Screen accent={getMoodColor(cookLog.mood)}>
-      <ScreenHeader title={formatLongDate(cookLog.finishedAt)}>
+      <ScreenHeader title={formatDate(cookLog.finishedAt)}>
         <IconButton label='Delete this entry' icon='trash-can-outline' onPress={() => setIsConfirmingDelete(true)} />
       </ScreenHeader>
       <ScreenBody>

@@ -33,6 +33,6 @@ export const FinishHeadline = observer(function FinishHeadline({ cookLog }) {
 })
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, justifyContent: 'center', gap: theme.spacing.xs },
-  scene: { minHeight: 88, maxHeight: 228 },
+  headline: { flexGrow: 1, justifyContent: 'center', gap: theme.spacing.xs, paddingTop: theme.spacing.md },
+  scene: { minHeight: 96, maxHeight: 228 },
 })

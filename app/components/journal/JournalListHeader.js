@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
-import { formatLongDate, formatMonth } from '../../messages/dates.js'
+import { formatDate, formatMonth } from '../../messages/dates.js'
 import { formatObservation } from '../../messages/journal.js'
 import { theme } from '../../style/theme.js'
 import { ActionButton } from '../core/ActionButton.js'
@@ -45,7 +45,7 @@ export const JournalListHeader = observer(function JournalListHeader() {
         <MonthRemark />
       ) : (
         <View style={styles.dayHeading}>
-          <SectionLabel>{formatLongDate(dayStart)}</SectionLabel>
+          <SectionLabel>{formatDate(dayStart)}</SectionLabel>
           <ActionButton label='Whole month' variant='link' isSmall onPress={() => calendar.toggleDay(dayStart)} />
         </View>
       )}

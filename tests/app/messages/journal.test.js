@@ -18,7 +18,7 @@ test.each([
 test.each([
   ['off', 'angry', '28 minutes from start to finish.'],
   ['mild', 'angry', '28 minutes and nobody got hurt.'],
-  ['spicy', 'angry', '28 minutes and not a peep from the smoke alarm.'],
+  ['spicy', 'angry', '28 minutes and no fire brigade.'],
   ['spicy', 'sad', '28 minutes and nobody got hurt.'],
 ])('getFinishMessages selects the remark for sass %s and mood %s', (sassLevel, mood, expectedRemark) => {
   expect(getFinishMessages({ ...buildTimes(28), mood }, sassLevel).remark).toBe(expectedRemark)
