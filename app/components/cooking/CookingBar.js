@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
+import { useIsCompact } from '../../hooks/useIsCompact.js'
 import { useStartCooking } from '../../hooks/useStartCooking.js'
 import { formatDishProgress } from '../../messages/cooking.js'
 import { formatCount, joinDetails } from '../../messages/formatting.js'
@@ -18,10 +19,13 @@ const SHEET_BUTTON_LABEL = 'Show dishes and timers'
 
 function DishesBar({ dishes }) {
   const startCooking = useStartCooking()
+  const isCompact = useIsCompact()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const [dish, ...otherDishes] = dishes
   const [timer, ...otherTimers] = dishes.flatMap(({ timers }) => timers)
   const accent = getRecipeAccent(dish.recipe)
+  const isResumable = Boolean(dish.session) && otherDishes.length === 0
+  const progress = joinDetails([formatDishProgress(dish), isResumable && !isCompact && 'tap to resume'])
   const openSheet = () => setIsSheetOpen(true)
   // In title order, a panel does not move when one of its timers changes.
   const sortedDishes = [...dishes].sort((first, second) => first.recipe.title.localeCompare(second.recipe.title))
@@ -34,24 +38,12 @@ function DishesBar({ dishes }) {
   return (
     <View style={[styles.bar, { borderColor: accent }]}>
       <BlurFill />
-      {dish.session && otherDishes.length === 0 ? (
-        <DishSummary
-          recipe={dish.recipe}
-          label={`Resume ${dish.recipe.title}`}
-          detail={joinDetails([formatDishProgress(dish), 'tap to resume'])}
-          onPress={() => resumeDish(dish)}
-        />
-      ) : (
-        <DishSummary
-          recipe={dish.recipe}
-          label={`${formatCount(dishes.length, 'dish')} on the stove`}
-          detail={joinDetails([
-            formatDishProgress(dish),
-            otherDishes.length > 0 && `+${formatCount(otherDishes.length, 'dish')}`,
-          ])}
-          onPress={openSheet}
-        />
-      )}
+      <DishSummary
+        recipe={dish.recipe}
+        label={isResumable ? `Resume ${dish.recipe.title}` : `${formatCount(dishes.length, 'dish')} on the stove`}
+        detail={otherDishes.length > 0 ? `and ${formatCount(otherDishes.length, 'more dish')}` : progress}
+        onPress={isResumable ? () => resumeDish(dish) : openSheet}
+      />
       {timer ? (
         <TimerChip
           timer={timer}

@@ -13,7 +13,7 @@ import { PressableScale } from '../core/PressableScale.js'
 import { useIsVisible } from './useIsVisible.js'
 
 /** Reports the time for which the current step is visible, and shows the chef's line once there is one. */
-export const SassLine = observer(function SassLine({ recipe }) {
+export const SassLine = observer(function SassLine({ recipe, style }) {
   const { cookingStore } = useAppStore()
   const accent = useAccent()
   const isCompact = useIsCompact()
@@ -34,7 +34,7 @@ export const SassLine = observer(function SassLine({ recipe }) {
       aria-label={line}
       accessibilityHint='Dismisses the remark'
       onPress={() => cookingStore.dismissSassLine(recipe.id)}
-      style={[styles.container, { borderColor: accent }]}
+      style={[styles.container, { borderColor: accent }, style]}
     >
       <Illustration name='smirking' size={32} />
       <AppText variant='quote' style={[styles.line, isCompact && styles.compactLine]}>

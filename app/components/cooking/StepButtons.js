@@ -10,6 +10,7 @@ import { ActionButton } from '../core/ActionButton.js'
 import { AppText } from '../core/AppText.js'
 import { GlassSheet } from '../core/GlassSheet.js'
 import { ScreenFooter } from '../core/Screen.js'
+import { useHasOversizedText } from './useHasOversizedText.js'
 
 function RunningTimersSheet({ isOpen, timerCount, onFinish, onClose }) {
   const [title, pronoun] =
@@ -37,6 +38,7 @@ export const StepButtons = observer(function StepButtons({ recipe, stepIndex, on
   const navigation = useNavigation()
   const { cookingStore, timerStore } = useAppStore()
   const { haptics } = useServices()
+  const hasIcons = !useHasOversizedText()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const runningTimerCount = timerStore.runningTimers.filter(timer => timer.recipeId === recipe.id).length
   const isLastStep = stepIndex === recipe.steps.length - 1
@@ -61,10 +63,16 @@ export const StepButtons = observer(function StepButtons({ recipe, stepIndex, on
 
   return (
     <ScreenFooter isRow>
-      <ActionButton label='Back' icon='arrow-left' variant='secondary' onPress={handleBack} style={styles.back} />
+      <ActionButton
+        label='Back'
+        icon={hasIcons && 'arrow-left'}
+        variant='secondary'
+        onPress={handleBack}
+        style={styles.back}
+      />
       <ActionButton
         label={isLastStep ? 'Finish' : 'Next step'}
-        trailingIcon={isLastStep ? 'check' : 'arrow-right'}
+        trailingIcon={hasIcons && (isLastStep ? 'check' : 'arrow-right')}
         onPress={handleNext}
         style={styles.next}
       />

@@ -1,12 +1,14 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
 import { convertTemperatures } from '../../../domain/temperatures.js'
 import { getTimerId } from '../../../domain/timers.js'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useServices } from '../../context/ServicesContext.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js'
+import { useIsCompact } from '../../hooks/useIsCompact.js'
 import { formatStepProgress } from '../../messages/cooking.js'
-import { getMoodColor } from '../../style/theme.js'
+import { getMoodColor, theme } from '../../style/theme.js'
 import { Screen } from '../core/Screen.js'
 import { TimerChipRow } from '../timers/TimerChipRow.js'
 import { TimerPermissionSheets } from '../timers/TimerPermissionSheets.js'
@@ -15,14 +17,18 @@ import { SassLine } from './SassLine.js'
 import { StepButtons } from './StepButtons.js'
 import { StepPager } from './StepPager.js'
 import { StepProgress } from './StepProgress.js'
+import { useHasOversizedText } from './useHasOversizedText.js'
 import { useIsVisible } from './useIsVisible.js'
 import { useSpeech } from './useSpeech.js'
 
 export const StepsTab = observer(function StepsTab(tabProps) {
   const { recipe, session, isSpeechOn } = tabProps
-  const { cookingStore, preferencesStore } = useAppStore()
+  const { cookingStore, preferencesStore, timerStore } = useAppStore()
   const { haptics } = useServices()
   const isVisible = useIsVisible()
+  const hasOversizedText = useHasOversizedText()
+  const isCompact = useIsCompact()
+  const isSassLineFixed = !hasOversizedText && !(isCompact && timerStore.activeTimers.length > 1)
   const { stepIndex } = session
   const step = recipe.steps[stepIndex]
   const progress = formatStepProgress(recipe, stepIndex)
@@ -44,11 +50,17 @@ export const StepsTab = observer(function StepsTab(tabProps) {
     <Screen accent={getMoodColor(session.mood)}>
       <CookingHeader {...tabProps} subtitle={progress} />
       <StepProgress stepIndex={stepIndex} stepCount={recipe.steps.length} onSelect={selectStep} />
-      <StepPager recipe={recipe} session={session} onSelect={selectStep} />
-      <SassLine recipe={recipe} />
+      <StepPager recipe={recipe} session={session} onSelect={selectStep}>
+        {!isSassLineFixed && <SassLine recipe={recipe} style={styles.scrollingSassLine} />}
+      </StepPager>
+      {isSassLineFixed && <SassLine recipe={recipe} />}
       <TimerChipRow recipeId={recipe.id} excludedTimerId={getTimerId(recipe.id, step.id)} />
       <StepButtons recipe={recipe} stepIndex={stepIndex} onSelect={selectStep} />
       <TimerPermissionSheets />
     </Screen>
   )
+})
+
+const styles = StyleSheet.create({
+  scrollingSassLine: { marginTop: 0, marginBottom: theme.spacing.md },
 })

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { useIsCompact } from '../../hooks/useIsCompact.js'
 import { createGlow, glassStyle, theme } from '../../style/theme.js'
 import { AppText } from '../core/AppText.js'
 import { Icon } from '../core/Icon.js'
@@ -9,6 +10,7 @@ const THUMBNAIL_SIZE = 60
 const OPEN_HINT = 'Opens in your music app'
 
 export function PlaylistRow({ playlist, illustration, color, onPress }) {
+  const isCompact = useIsCompact()
   return (
     <PressableScale
       role='link'
@@ -20,7 +22,7 @@ export function PlaylistRow({ playlist, illustration, color, onPress }) {
       <Thumbnail illustration={illustration} photoUri={playlist.imageUrl} color={color} size={THUMBNAIL_SIZE} />
       <View style={styles.texts}>
         <AppText variant='subtitle'>{playlist.name}</AppText>
-        <AppText variant='small' isMuted>
+        <AppText variant={isCompact ? 'caption' : 'small'} isMuted>
           {OPEN_HINT}
         </AppText>
       </View>

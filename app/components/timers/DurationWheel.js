@@ -55,6 +55,7 @@ export function DurationWheel({ unit, label, value, maxValue, onChange }) {
           hourLabel=''
           minuteLabel=''
           secondLabel=''
+          padHoursWithZero
           disableInfiniteScroll
           pickerFeedback={haptics.playSelection}
           onDurationChange={duration => onChange(duration[unit])}

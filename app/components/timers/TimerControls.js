@@ -51,17 +51,9 @@ function TimerStateButton({ timer, size }) {
   return <IconButton size={size} onPress={handlePress} {...buttonProps} />
 }
 
-/** Renders nothing for a timer that is done. */
-function CancelTimerButton({ timer }) {
-  const { timerStore } = useAppStore()
-  if (timer.state === 'done') return null
-  return (
-    <IconButton label='Cancel timer' icon='close' variant='plain' onPress={() => timerStore.cancelTimer(timer.id)} />
-  )
-}
-
 /** The countdown and the buttons of a Timer record. `caption` goes to `CountdownDial`. */
 export function TimerControls({ timer, caption }) {
+  const { timerStore } = useAppStore()
   return (
     <TimerLayout
       renderDial={ringSize => <CountdownDial timer={timer} ringSize={ringSize} caption={caption} />}
@@ -71,7 +63,7 @@ export function TimerControls({ timer, caption }) {
           <TimerStateButton timer={timer} size={size} />
         </>
       )}
-      cornerButton={<CancelTimerButton timer={timer} />}
+      onCancel={timer.state === 'done' ? undefined : () => timerStore.cancelTimer(timer.id)}
     />
   )
 }

@@ -1,11 +1,14 @@
 import { createContext, use, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { theme } from '../../style/theme.js'
+import { ActionButton } from '../core/ActionButton.js'
+import { IconButton } from '../core/IconButton.js'
 
 const MIN_RING_SIZE = 124
 const MAX_RING_SIZE = 176
 const MAX_RING_FONT_SCALE = 1.2
 const RING_BUTTON_SIZE = 56
+const CANCEL_LABEL = 'Cancel timer'
 
 const RingSizeContext = createContext(undefined)
 
@@ -28,9 +31,9 @@ export function TimerArea({ children }) {
  *
  * @param renderDial Receives the ring's size, or `undefined` in a row.
  * @param renderButtons Receives the buttons' size and returns two buttons.
- * @param cornerButton An optional third button.
+ * @param onCancel Adds a button that cancels the timer.
  */
-export function TimerLayout({ renderDial, renderButtons, cornerButton }) {
+export function TimerLayout({ renderDial, renderButtons, onCancel }) {
   const ringSize = use(RingSizeContext)
 
   if (ringSize) {
@@ -39,7 +42,16 @@ export function TimerLayout({ renderDial, renderButtons, cornerButton }) {
       <View style={[StyleSheet.absoluteFill, styles.ringLayout]}>
         {renderDial(ringSize)}
         <View style={styles.ringButtons}>{renderButtons(RING_BUTTON_SIZE)}</View>
-        <View style={styles.corner}>{cornerButton}</View>
+        {onCancel && (
+          <ActionButton
+            label='Cancel'
+            aria-label={CANCEL_LABEL}
+            variant='plain'
+            isSmall
+            onPress={onCancel}
+            style={[styles.ringCancel, { marginTop: ringSize / 2 - theme.spacing.xxl }]}
+          />
+        )}
       </View>
     )
   }
@@ -47,7 +59,7 @@ export function TimerLayout({ renderDial, renderButtons, cornerButton }) {
     <View style={styles.row}>
       {renderDial()}
       <View style={styles.rowButtons}>
-        {cornerButton}
+        {onCancel && <IconButton label={CANCEL_LABEL} icon='close' variant='plain' onPress={onCancel} />}
         {renderButtons(theme.sizes.touchTarget)}
       </View>
     </View>
@@ -65,7 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  corner: { position: 'absolute', right: 6, bottom: -theme.spacing.md },
+  ringCancel: { position: 'absolute', top: '50%', right: 0, minWidth: RING_BUTTON_SIZE },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
