@@ -131,7 +131,7 @@ export const STATES = {
     await startFirstTimer(app, { permissionStatus: 'denied', hasExactAlarmSetting: true })
     await app.tapControl('Minimise Cooking Mode')
     await app.tapControl('Settings')
-    await app.getControl('Alarms & reminders').scrollIntoViewIfNeeded()
+    await app.getControl('Erase all data').scrollIntoViewIfNeeded()
   },
 
   'tunes-ready': async app => {
