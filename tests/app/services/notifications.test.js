@@ -3,14 +3,28 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { notifications } from '../../../app/services/notifications.js'
 
-// In Expo Go, expo-notifications warns about push notifications on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }))
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }))
+
+// Neither package loads under the Android preset, because jest-expo has no stub for Android-only native modules.
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }))
-jest.mock('expo-notifications')
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationPriority: { MAX: 'max' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}))
 
 const REQUEST = {
   id: 'n1',
