@@ -17,8 +17,10 @@ beforeAll(() => {
 const isRemoved = element => element.$['tools:node'] === 'remove'
 const getShortName = element => element.$['android:name'].split('.').at(-1)
 
-test('Android requests only the permissions that the app uses', () => {
-  const permissions = android.manifest.manifest['uses-permission'].filter(element => !isRemoved(element))
+test('Android 10 and later request only the permissions that the app uses', () => {
+  const permissions = android.manifest.manifest['uses-permission'].filter(
+    element => !isRemoved(element) && element.$['android:maxSdkVersion'] !== '28',
+  )
 
   expect(permissions.map(getShortName).sort()).toEqual([
     'CAMERA',
