@@ -31,6 +31,12 @@ function getBackendUrl() {
   return `http://${location.hostname}:${port}`
 }
 
+/** The browser build of expo-localization has no reliable first weekday. */
+function getBrowserLocale() {
+  const { firstDay = 1 } = new Intl.Locale(navigator.language).getWeekInfo?.() ?? {}
+  return { ...getDeviceLocale(), weekStartsOn: firstDay % 7 }
+}
+
 function createStorage() {
   if (!memoryStorage) return AsyncStorage
   const { entries, ...failureFlags } = memoryStorage
@@ -44,8 +50,7 @@ async function startPreview() {
     storage: createStorage(),
     // `crypto.randomUUID` is missing when the page is opened over HTTP from another device.
     createId: () => crypto.getRandomValues(new Uint32Array(3)).join('-'),
-    // The browser build of expo-localization numbers the weekdays from Monday, not Sunday.
-    locale: { ...getDeviceLocale(), weekStartsOn: (getDeviceLocale().weekStartsOn + 1) % 7 },
+    locale: getBrowserLocale(),
     links: { openUrl: async url => window.open(url), openSystemSettings: async () => {} },
     camera: createBrowserCamera(files),
     documentPicker,
