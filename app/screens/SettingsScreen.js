@@ -11,12 +11,14 @@ import { SassPicker } from '../components/preferences/SassPicker.js'
 import { FoodSettings } from '../components/settings/FoodSettings.js'
 import { TimerPermissionRows } from '../components/timers/TimerPermissionRows.js'
 import { useAppStore } from '../context/AppStoreContext.js'
+import { formatDate } from '../messages/dates.js'
 import { ROUTES } from '../navigation/routeNames.js'
 
 export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
   const appStore = useAppStore()
   const [isConfirmingErase, setIsConfirmingErase] = useState(false)
   const { preferences } = appStore.preferencesStore
+  const { lastExportAt } = appStore.deviceStore.deviceState
   const updatePreferences = changes => appStore.preferencesStore.updatePreferences(changes)
 
   return (
@@ -52,6 +54,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
         <RowPanel>
           <ListRow
             label='Back up and restore'
+            description={lastExportAt ? `Last exported on ${formatDate(lastExportAt)}` : 'No backup yet'}
             icon='archive-arrow-down-outline'
             onPress={() => navigation.navigate(ROUTES.backup)}
           />
