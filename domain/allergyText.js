@@ -1,8 +1,9 @@
 import { ALLERGENS } from './catalog/allergens.js'
+import { ALLERGY_EMOJI } from './catalog/emoji.js'
 import { FOOD_FAMILIES } from './catalog/families.js'
 import { getCatalogIndex, getFood, splitList } from './foodText/catalogIndex.js'
 import { findPhrases, selectLongestRanges } from './foodText/phrases.js'
-import { findIntendedWord } from './foodText/spellingCorrection.js'
+import { findIntendedWord, MIN_LONG_WORD_LENGTH } from './foodText/spellingCorrection.js'
 import { createWordSet, getAdjacentWord, joinWords, tokenizeText } from './foodText/tokens.js'
 import { memoizeByText } from './memoizeByText.js'
 
@@ -15,7 +16,7 @@ const FILLER_WORDS = createWordSet(`
   intolerance sensitive sensitivity anaphylaxis anaphylactic reaction react disease syndrome hive rash sick ill epipen
   avoid avoiding eat eating tolerate hate dislike want please thank free food product ingredient protein stuff thing
   kind type form trace family diet raw cooked fresh known son daughter kid child children wife husband partner friend
-  mum mom dad fine ok okay based
+  mum mom dad fine ok okay based carry toddler year old yo
 `)
 
 const DEFINITIONS_BY_ALIAS = new Map(
@@ -28,16 +29,25 @@ const ALIAS_WORDS = createWordSet([...DEFINITIONS_BY_ALIAS.keys()].join(' '))
 /** Filler words that are often misspelled. */
 const CORRECTED_FILLER_WORDS = ['allergy', 'allergic', 'intolerant', 'intolerance']
 
+const ALLERGIES_BY_EMOJI = new Map(
+  Object.entries(ALLERGY_EMOJI).flatMap(([allergy, emojis]) => [...emojis].map(emoji => [emoji, `, ${allergy}, `])),
+)
+
+const replaceEmoji = text => [...text].map(character => ALLERGIES_BY_EMOJI.get(character) ?? character).join('')
+
 // The tokenizer removes a final "s", also from "has" and "its".
-const isFillerWord = word => FILLER_WORDS.has(word) || FILLER_WORDS.has(`${word}s`) || /^(\d+|[a-z]?)$/.test(word)
+const isFillerWord = word => FILLER_WORDS.has(word) || FILLER_WORDS.has(`${word}s`) || /^(\d+(yo)?|[a-z]?)$/.test(word)
 
 function correctSpelling(token) {
   const { word } = token
   const { vocabulary, foodsByName } = getCatalogIndex()
   if (isFillerWord(word) || ALIAS_WORDS.has(word) || vocabulary.has(word)) return token
+  // Among thousands of food names, a looser match would turn an unlisted food into a different one.
+  const maxFoodEditCount = word.length >= MIN_LONG_WORD_LENGTH ? 1 : 0
+  const maxAliasEditCount = word.length > MIN_LONG_WORD_LENGTH ? 2 : 1
   const intendedWord =
-    findIntendedWord(word, [...DEFINITIONS_BY_ALIAS.keys(), ...CORRECTED_FILLER_WORDS]) ??
-    findIntendedWord(word, [...foodsByName.keys()])
+    findIntendedWord(word, [...DEFINITIONS_BY_ALIAS.keys(), ...CORRECTED_FILLER_WORDS], maxAliasEditCount) ??
+    findIntendedWord(word, [...foodsByName.keys()], maxFoodEditCount)
   return intendedWord ? { ...token, text: intendedWord, word: intendedWord, typedWord: word } : token
 }
 
@@ -99,7 +109,7 @@ function createAllergy(tokens) {
  * - what it excludes: `groups` from FOOD_GROUPS, catalog `foodNames` and literal `typedPhrases`.
  */
 export const parseAllergies = memoizeByText(text => {
-  const tokens = tokenizeText(text).map(correctSpelling)
+  const tokens = tokenizeText(replaceEmoji(text)).map(correctSpelling)
   const knownRanges = selectLongestRanges([
     ...findPhrases(tokens, DEFINITIONS_BY_ALIAS),
     ...findPhrases(tokens, getCatalogIndex().foodsByName).filter(range => !isAllergenList(range, tokens)),

@@ -9,14 +9,22 @@ const MAX_PARSED_LINE_LENGTH = 1000
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060]/g
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g
+const MARKDOWN_LINK = /\[([^\]]{1,200})\](?=\(https?:)/g
 const LIST_MARKER = /^(?:[-–—*+•◦▪‣⁃·●○■□▢☐☑✓✔] ?)?(?:\[[ x]?\] |\d{1,2}[.)] )?/
+const LEADING_EMOJI = /^(?:[\u2600-\u27bf\u{1f300}-\u{1faff}]|\ufe0f|\u200d){1,12} ?(?=[\p{L}\p{N}])/u
 const ROLE_LABEL = /^(optional|garnish|toppings?|filling|sauce|dressing|marinade|(?:for|to) [a-z ]+): /i
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const TO_TASTE = /^to taste\.?$/i
 const PRODUCT_UNITS = ['can', 'tin', 'jar']
 
 const cleanLine = line =>
-  line.replace(INVISIBLE_CHARACTERS, '').replace(MARKDOWN_BOLD, '$1').replace(/\s+/g, ' ').trim()
+  line
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(MARKDOWN_BOLD, '$1')
+    .replace(MARKDOWN_LINK, '$1 ')
+    .replaceAll('(, ', '(')
+    .replace(/\s+/g, ' ')
+    .trim()
 
 /** Completes `amount` with the name and notes in its unread text. */
 function parseDescription(amount) {
@@ -62,7 +70,7 @@ function parseText(text) {
  */
 export function parseIngredientLine(line) {
   const text = cleanLine(line)
-  const content = text.replace(LIST_MARKER, '')
+  const content = text.replace(LIST_MARKER, '').replace(LEADING_EMOJI, '')
   const fields = content.length <= MAX_PARSED_LINE_LENGTH ? parseText(content) : null
   if (!fields || !LETTER_OR_DIGIT.test(fields.name)) {
     return { name: content || line.trim(), quantity: null, maxQuantity: null, unit: '', note: '' }

@@ -8,6 +8,8 @@ import { memoizeByText } from './memoizeByText.js'
 import { roundToTwoFigures } from './numberFormats.js'
 import { findUnit, isMetricUnit, normalizeUnit } from './units.js'
 
+pluralize.addPluralRule(/(chill?i)$/i, '$1es')
+
 /** In "leg of lamb" and "eggs (large)", the last word is not the noun that takes the plural. */
 const NAME_WITH_QUALIFIER = / (?:of|in|on|with|for|or|and) |[,(]|[^a-z]$/i
 

@@ -1,3 +1,5 @@
+import { DIET_GROUPS } from './groups.js'
+
 /**
  * Restrictions that exclude whole FOOD_GROUPS. `aliases` lists what a user may type, in the catalog's name format.
  * `label` and `examples` are shown to the user.
@@ -6,14 +8,14 @@ export const ALLERGENS = [
   {
     label: 'gluten',
     groups: ['gluten'],
-    aliases: 'gluten, coeliac, celiac, gf, cereal containing gluten',
+    aliases: 'gluten, coeliac, celiac, gf, glutenfree, cereal containing gluten',
     examples: ['bread', 'pasta', 'soy sauce'],
   },
   { label: 'wheat', groups: ['wheat'], aliases: 'wheat, wheat flour', examples: ['bread', 'pasta', 'couscous'] },
   {
     label: 'dairy',
     groups: ['dairy'],
-    aliases: 'dairy, milk, cow milk, lactose, casein, whey, cmpa, cmpi',
+    aliases: 'dairy, dairyfree, milk, cow milk, lactose, casein, whey, cmpa, cmpi',
     examples: ['milk', 'butter', 'cheese'],
   },
   {
@@ -34,7 +36,7 @@ export const ALLERGENS = [
     aliases: 'tree nut, treenut',
     examples: ['almonds', 'pesto', 'marzipan'],
   },
-  { label: 'nuts', groups: ['tree-nut', 'peanut'], aliases: 'nut', examples: ['peanuts', 'almonds', 'pesto'] },
+  { label: 'nuts', groups: ['tree-nut', 'peanut'], aliases: 'nut, nutfree', examples: ['peanuts', 'almonds', 'pesto'] },
   { label: 'soy', groups: ['soy'], aliases: 'soy, soybean, soy bean, soja', examples: ['tofu', 'miso', 'soy sauce'] },
   {
     label: 'fish',
@@ -107,5 +109,17 @@ export const ALLERGENS = [
   { label: 'beef', groups: ['beef', 'slaughter-byproduct'], aliases: 'beef', examples: ['steak', 'veal', 'suet'] },
   { label: 'lamb', groups: ['lamb'], aliases: 'lamb, mutton', examples: ['mutton', 'merguez'] },
   { label: 'poultry', groups: ['poultry'], aliases: 'poultry', examples: ['chicken', 'turkey', 'duck'] },
+  {
+    label: 'meat and seafood',
+    groups: DIET_GROUPS.vegetarian,
+    aliases: 'vegetarian',
+    examples: ['chicken', 'fish', 'gelatin'],
+  },
+  {
+    label: 'animal products',
+    groups: DIET_GROUPS.vegan,
+    aliases: 'animal product, vegan',
+    examples: ['meat', 'dairy', 'eggs'],
+  },
   { label: 'alcohol', groups: ['alcohol'], aliases: 'alcohol, booze', examples: ['wine', 'beer', 'mirin'] },
 ]

@@ -31,7 +31,7 @@ export const BAKERY = {
       names: `roll, bun, bap, hoagie, kaiser, bolillo, telera, bialy, focaccia, fougasse, panini, crostini, bruschetta,
         hot dog bun = hotdog bun = hot dog roll, bao, mantou, crumpet, pikelet, sandwich, barm, stottie, bara brith,
         batard, miche, pan de sal = pandesal, pan dulce, pugliese, pane carasau, schiacciata, barbari, sangak, taboon,
-        laffa, markook, bazlama, rumali, parotta, thepla, sub roll, tartine, zwieback, hardtack`,
+        laffa, markook, bazlama, rumali, parotta, thepla, sub roll, tartine, zwieback, hardtack, soldier`,
     },
     {
       contains: ['wheat', 'sesame'],
@@ -59,7 +59,7 @@ export const BAKERY = {
     },
     {
       contains: ['wheat', 'dairy', 'egg'],
-      names: `cornbread = corn bread, french toast, scone, pain au chocolat, danish pastry,
+      names: `cornbread = corn bread, french toast = eggy bread, scone, pain au chocolat, danish pastry,
         cinnamon roll = cinnamon bun, hot cross bun, babka, panettone, pandoro, concha, brownie, blondie, madeleine,
         eclair, profiterole, cream puff, choux, gougere, churro, beignet, cruller, cannoli, strudel, turnover, cobbler,
         gingerbread, parkin, tiramisu, trifle, souffle, clafoutis, yorkshire pudding = popover, bread pudding,

@@ -76,7 +76,7 @@ export const BAKING = {
     { contains: ['fish'], names: 'isinglass' },
     { contains: ['insect-product'], names: 'beeswax, bee pollen, royal jelly, shellac' },
     { contains: ['soy'], names: 'lecithin = soy lecithin, soy flour' },
-    { names: 'sunflower lecithin, fondant = fondant icing' },
+    { names: 'sunflower lecithin, fondant = fondant icing, flax egg = flaxseed egg, chia egg' },
     {
       contains: ['tree-nut'],
       names: `ground almond = almond flour = almond meal, marzipan = almond paste, pistachio paste, praline,

@@ -27,14 +27,14 @@ export const CONDIMENTS = {
     },
     {
       names: `sauce, paste, dressing, marinade, glaze, dip, syrup, maple syrup = maple,
-        agave = agave nectar = agave syrup, pancake syrup, pomegranate molasses, ketchup = catsup = tomato ketchup,
+        agave = agave nectar = agave syrup, pancake syrup, pomegranate molasses,
         hot sauce = hot pepper sauce, pepper sauce, tabasco, sriracha, cholula, chili sauce, sweet chili sauce,
-        chili garlic sauce, sambal oelek, peri peri = piri piri, chimichurri, chermoula, zhoug = zhug, ajvar, sofrito,
+        chili garlic sauce, sambal oelek, peri peri = piri piri, chimichurri, chermoula, zhoug = zhug, ajvar,
         mojo, aji, picante, taco sauce, tamarind, membrillo, horseradish, wasabi, umeboshi, yuzu kosho, coconut amino,
         cranberry sauce, mint sauce, duck sauce, plum sauce, coulis, toum, amba, spread, condiment, brine, gastrique,
         chamoy, shatta, adjika, pickled ginger = gari, pickle juice`,
     },
-    { contains: ['celery'], names: 'giardiniera' },
+    { contains: ['celery'], names: 'giardiniera, sofrito, ketchup = catsup = tomato ketchup' },
     { contains: ['alcohol'], illustration: 'sake', names: 'mirin' },
     {
       contains: ['mustard'],
@@ -42,8 +42,12 @@ export const CONDIMENTS = {
       names: 'mustard, dijon, wholegrain mustard = whole grain mustard = grainy mustard, karashi, kasundi, mostarda',
     },
     { contains: ['mustard', 'wheat'], names: 'english mustard, piccalilli' },
-    { contains: ['mustard'], names: 'vinaigrette, french dressing, barbecue sauce = bbq sauce = barbeque sauce' },
-    { contains: ['egg'], illustration: 'jar', names: 'mayonnaise = mayo, kewpie, aioli = alioli, rouille' },
+    {
+      contains: ['mustard'],
+      names:
+        'vinaigrette, french dressing, italian dressing, salad dressing, barbecue sauce = bbq sauce = barbeque sauce',
+    },
+    { contains: ['egg', 'mustard'], illustration: 'jar', names: 'mayonnaise = mayo, kewpie, aioli = alioli, rouille' },
     { contains: ['soy'], illustration: 'jar', names: 'vegenaise' },
     {
       contains: ['egg', 'mustard'],
@@ -67,9 +71,13 @@ export const CONDIMENTS = {
     { contains: ['tree-nut', 'peanut', 'sesame', 'wheat'], names: 'mole' },
     { contains: ['peanut', 'sesame'], names: 'salsa macha' },
     { contains: ['peanut', 'soy', 'wheat'], names: 'satay sauce = peanut sauce' },
+    { contains: ['peanut', 'fish', 'soy'], names: 'pad thai sauce = pad thai paste' },
     { contains: ['peanut'], names: 'satay, gado gado, kung pao' },
     { contains: ['peanut', 'soy', 'sesame'], illustration: 'jar', names: 'chili crisp = chili crunch' },
-    { contains: ['sesame'], names: 'tahini = tahina = sesame paste, hummus, baba ganoush = baba ghanoush = moutabal' },
+    {
+      contains: ['sesame'],
+      names: 'tahini = tahina = sesame paste, hummus, baba ganoush = baba ghanoush = moutabal, goma',
+    },
     {
       contains: ['soy', 'wheat'],
       names: `soy sauce = soy = shoyu = light soy sauce = light soy, dark soy sauce = dark soy,
@@ -99,7 +107,7 @@ export const CONDIMENTS = {
       contains: ['crustacean'],
       illustration: 'jar',
       names: `shrimp paste = belacan = terasi = kapi, sambal, red curry paste, green curry paste, yellow curry paste,
-        thai curry paste`,
+        thai curry paste, thai green paste, thai red paste`,
     },
     { contains: ['crustacean', 'peanut'], illustration: 'jar', names: 'massaman, panang' },
     {

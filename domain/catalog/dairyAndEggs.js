@@ -81,7 +81,9 @@ export const DAIRY_AND_EGGS = {
     },
     { contains: ['dairy'], names: 'pudding, rice pudding' },
     { contains: ['dairy', 'slaughter-byproduct'], names: 'panna cotta' },
-    { names: 'rice milk, hemp milk, pea milk, plant milk, coconut yogurt = coconut milk yogurt, flax egg, chia egg' },
+    {
+      names: 'rice milk, hemp milk, pea milk, plant milk, coconut yogurt = coconut milk yogurt, coconut whipped cream',
+    },
     { contains: ['gluten'], names: 'oat milk = oatmilk = oat drink, oat cream' },
     {
       contains: ['soy'],

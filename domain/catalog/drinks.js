@@ -5,11 +5,12 @@ export const DRINKS = {
       names: 'water, sparkling water = soda water = club soda = seltzer, ice water = iced water',
     },
     { illustration: 'coconut', names: 'coconut water' },
-    { illustration: 'juice', names: 'juice, orange juice, apple juice, nectar, cordial, smoothie' },
+    { illustration: 'juice', names: 'juice, orange juice = oj, apple juice, nectar, cordial, orange squash, smoothie' },
     {
       illustration: 'soda',
       names: `soda, soft drink, beverage, cola = coke = coca cola, pepsi, dr pepper, sprite, 7up, mountain dew,
-        lemonade, limeade, tonic = tonic water, ginger ale, ginger beer, root beer, cream soda`,
+        lemonade, limeade, tonic = tonic water, ginger ale, ginger beer, root beer, cream soda, fanta,
+        energy drink, fizzy drink, sport drink, red bull, gatorade, lucozade, ribena`,
     },
     {
       names: 'kombucha, grenadine, simple syrup = sugar syrup, sour mix, margarita mix, elderflower, verjus = verjuice',

@@ -4,7 +4,7 @@
  */
 export const DERIVED_FOODS = {
   almond: `marcona, marzipan, frangipane, amaretti, amaretto, disaronno, macaron, macaroon, bakewell, battenberg,
-    financier, friand, stollen, biscotti, orgeat, romesco, ajo blanco, toblerone`,
+    financier, friand, stollen, biscotti, orgeat, romesco, ajo blanco, toblerone, amandine`,
   anchovy: 'worcestershire sauce, caesar, tapenade, puttanesca, bagna cauda, green goddess, colatura, boquerone',
   apple: 'cider, calvados',
   avocado: 'guacamole',
@@ -12,6 +12,7 @@ export const DERIVED_FOODS = {
   buckwheat: 'soba, kasha',
   cabbage: 'savoy, coleslaw, sauerkraut, kimchi',
   cashew: 'korma, tikka masala sauce',
+  cheese: 'pesto, alfredo, carbonara, caesar, fondue, mornay, pizza, quesadilla, cheesecake, tiramisu, caprese',
   chicken: 'schmaltz, giblet',
   chickpea: 'hummus, falafel, gram flour, aquafaba, socca',
   chili:
@@ -37,7 +38,7 @@ export const DERIVED_FOODS = {
   prawn: 'langoustine, sambal, xo sauce, kimchi, red curry paste, green curry paste, thai curry paste, laksa paste',
   rice: 'mochi, mochiko, sake, mirin, poha, tteok',
   tomato: 'ketchup, marinara, pasta sauce, pizza sauce, salsa, pico de gallo, bolognese, barbecue sauce, gazpacho',
-  walnut: 'muhammara, nocino, carrot cake',
+  walnut: 'muhammara, nocino, carrot cake, waldorf, fesenjan',
 }
 
 /** Foods whose names contain the name on the left, and which are unrelated to it. */
@@ -89,6 +90,12 @@ export const FOOD_FAMILIES = [
     aliases: 'legume, pulse',
     members: 'bean, lentil, pea, chickpea, peanut, soy sauce, soybean, tofu, tempeh, edamame, miso, tamari, lupin',
     examples: ['beans', 'lentils', 'peanuts'],
+  },
+  {
+    label: 'seeds',
+    aliases: 'seed',
+    members: 'seed, sesame, tahini, hummus, halva, zaatar, dukkah, mustard, sunflower butter',
+    examples: ['sesame', 'chia', 'sunflower seeds'],
   },
   {
     label: 'stone fruit',

@@ -9,7 +9,7 @@ export const FRUIT = {
     { illustration: 'lemon', names: 'lemon = lemon juice = lemon zest = lemon peel = lemon rind' },
     { names: 'lime = lime juice = lime zest = lime peel = lime rind' },
     { illustration: 'orange', names: 'orange = orange zest = orange peel = orange rind' },
-    { illustration: 'orange', names: 'mandarin, clementine, satsuma, tangerine' },
+    { illustration: 'orange', names: 'mandarin, clementine, satsuma, tangerine, easy peeler' },
     { illustration: 'banana', names: 'banana' },
     { illustration: 'grapes', names: 'grape' },
     { illustration: 'melon', kind: 'melon', names: 'melon, cantaloupe, honeydew = honey dew, galia' },
@@ -37,7 +37,11 @@ export const FRUIT = {
   ],
   'dry-goods': [
     { names: 'raisin, currant, date, medjool, prune, craisin, goji = goji berry, barberry, jujube' },
-    { contains: ['sulphite'], names: 'sultana = golden raisin, dried apricot, dried fruit = dried mixed fruit' },
+    {
+      contains: ['sulphite'],
+      names: `sultana = golden raisin, dried apricot, dried fig, dried apple, dried pear, dried peach,
+        dried mango, dried pineapple, dried fruit = dried mixed fruit`,
+    },
   ],
   canned: [
     { illustration: 'pineapple', names: 'crushed pineapple, pineapple ring, pineapple tidbit' },

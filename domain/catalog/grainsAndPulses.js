@@ -47,7 +47,8 @@ export const GRAINS_AND_PULSES = {
       kind: 'noodle',
       names: `rice noodle = rice stick = rice stick noodle = pad thai noodle = ho fun,
         rice vermicelli = rice vermicelli noodle = vermicelli rice noodle, shirataki,
-        glass noodle = cellophane noodle = bean thread = bean thread noodle = mung bean noodle, dangmyeon`,
+        glass noodle = cellophane noodle = bean thread = bean thread noodle = mung bean noodle,
+        dangmyeon = sweet potato noodle, 100 buckwheat soba = 100 buckwheat noodle`,
     },
     {
       illustration: 'rice',
@@ -80,7 +81,7 @@ export const GRAINS_AND_PULSES = {
       kind: 'breadcrumb',
       names: 'breadcrumb = bread crumb, panko, crumb, pangrattato, matzo meal, cracker meal, rusk',
     },
-    { contains: ['wheat'], names: 'crouton, stuffing = stuffing mix' },
+    { contains: ['wheat'], names: 'crouton, stuffing = stuffing mix, french fried onion = crispy fried onion' },
     {
       contains: ['wheat'],
       illustration: 'bowl',

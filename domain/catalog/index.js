@@ -3,6 +3,7 @@ import { BAKING } from './baking.js'
 import { CANNED_GOODS } from './cannedGoods.js'
 import { CONDIMENTS } from './condiments.js'
 import { DAIRY_AND_EGGS } from './dairyAndEggs.js'
+import { DISHES } from './dishes.js'
 import { DRINKS } from './drinks.js'
 import { FRUIT } from './fruit.js'
 import { GRAINS_AND_PULSES } from './grainsAndPulses.js'
@@ -34,5 +35,6 @@ export const CATALOG_SECTIONS = [
   CONDIMENTS,
   SNACKS,
   DRINKS,
+  DISHES,
   NON_FOODS,
 ]

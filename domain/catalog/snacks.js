@@ -27,7 +27,7 @@ export const SNACKS = {
     { contains: ['crustacean'], names: 'prawn cracker = shrimp chip = krupuk' },
     {
       contains: ['peanut', 'tree-nut', 'wheat'],
-      names: 'bombay mix, chex mix, granola bar = cereal bar, nutter butter',
+      names: 'bombay mix, chex mix, granola bar = cereal bar, protein bar = energy bar, nutter butter',
     },
     { contains: ['gluten'], names: 'oatcake, ryvita' },
     { contains: ['gluten', 'dairy'], names: 'flapjack' },
@@ -63,8 +63,12 @@ export const SNACKS = {
     { contains: ['wheat', 'egg'], names: 'ladyfinger = lady finger = sponge finger = savoiardi' },
     { contains: ['wheat'], names: 'ice cream cone = sugar cone, licorice, twizzler' },
     { contains: ['wheat', 'egg', 'dairy', 'tree-nut'], names: 'biscotti = cantucci = cantuccini, lebkuchen' },
+    { contains: ['dairy', 'tree-nut', 'wheat', 'slaughter-byproduct'], names: 'rocky road' },
     { contains: ['egg', 'tree-nut'], names: 'amaretti, macaron, macaroon, dacquoise, nougat = torrone = turron' },
-    { illustration: 'candy', names: 'candy = sweets, lollipop, candy cane, skittle, gumdrop, turkish delight' },
+    {
+      illustration: 'candy',
+      names: 'candy = sweets, lollipop, candy cane, skittle, gumdrop, turkish delight, chewing gum',
+    },
     {
       contains: ['slaughter-byproduct'],
       illustration: 'candy',

@@ -11,12 +11,16 @@ export const SUBSTITUTES = [
       'almond cashew coconut flax hazelnut hemp macadamia nut oat pea peanut pecan pistachio quinoa rice soy walnut',
   },
   {
-    replaces: ['dairy'],
+    replaces: ['dairy', 'animal-rennet'],
     products: ['cream', 'yogurt', 'cream cheese', 'cheese', 'margarine'],
     bases: 'cashew soy tofu',
   },
-  { replaces: ['dairy'], products: ['yogurt'], bases: 'almond oat' },
-  { replaces: ['dairy'], products: ['butter'], bases: 'macadamia pistachio seed sesame shea' },
+  { replaces: ['dairy'], products: ['yogurt'], bases: 'almond oat plant' },
+  { replaces: ['dairy'], products: ['cream'], bases: 'oat plant' },
+  { replaces: ['dairy'], products: ['butter'], bases: 'macadamia pistachio plant seed sesame shea' },
+  { replaces: ['egg'], products: ['mayonnaise', 'aioli', 'meringue'], bases: 'aquafaba' },
+  { replaces: ['egg', 'dairy'], products: ['omelette', 'frittata'], bases: 'besan chickpea tofu' },
+  { replaces: ['meat'], products: ['bacon', 'sausage'], bases: 'seitan tempeh tofu' },
   {
     replaces: ['gluten'],
     products: ['flour'],
@@ -29,5 +33,5 @@ export const SUBSTITUTES = [
     products: ['pasta', 'noodle'],
     bases: 'cassava chickpea kelp konjac lentil quinoa rice shirataki starch',
   },
-  { replaces: ['gluten'], products: ['tortilla'], bases: 'cassava collard corn lettuce maize nori' },
+  { replaces: ['gluten'], products: ['tortilla'], bases: 'cabbage cassava collard corn lettuce maize nori' },
 ]

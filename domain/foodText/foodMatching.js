@@ -4,7 +4,7 @@ import { memoizeByText } from '../memoizeByText.js'
 import { getCatalogIndex, getFood } from './catalogIndex.js'
 import { findPhrases, selectLongestRanges } from './phrases.js'
 import { createWordSet, getAdjacentWord } from './tokens.js'
-import { CUT_WORDS } from './wordClasses.js'
+import { CONJUNCTIONS, CUT_WORDS, DESCRIPTORS, isParticiple, PREPOSITIONS } from './wordClasses.js'
 
 const SUBSTITUTE_RULES = SUBSTITUTES.map(rule => ({ ...rule, bases: createWordSet(rule.bases) }))
 
@@ -35,12 +35,21 @@ function findCompoundWords(tokens) {
   return ranges
 }
 
+/** Returns whether `word` can name a variety. "Beef or chopped tomatoes" does not offer beef tomatoes. */
+function isVarietyWord(word) {
+  return !isParticiple(word) && !DESCRIPTORS.has(word) && !CONJUNCTIONS.has(word) && !PREPOSITIONS.has(word)
+}
+
 /** Returns the ranges whose last word is elided before "or", such as "oyster" in "oyster or shiitake mushrooms". */
 function findElidedPhrases(tokens) {
   const ranges = []
   for (let index = 1; index < tokens.length; index++) {
     if (tokens[index].word !== 'or') continue
+    const hidesGroups = getFood(tokens[index - 1].word)?.contains.length > 0
     const phrase = [2, 3]
+      .filter(
+        offset => !hidesGroups || tokens.slice(index + 1, index + offset).every(({ word }) => isVarietyWord(word)),
+      )
       .map(offset => `${tokens[index - 1].word} ${getAdjacentWord(tokens, index, offset)}`)
       .find(getFood)
     if (phrase) ranges.push({ phrase, startIndex: index - 1, endIndex: index })
@@ -100,9 +109,10 @@ export function removeGroups(match, removedGroups) {
 function applySubstituteRules(match, tokens) {
   if (match.groups.length === 0) return match
   const previousWord = getAdjacentWord(tokens, match.startIndex, -1)
+  const baseWord = previousWord === 'based' ? getAdjacentWord(tokens, match.startIndex, -2) : previousWord
   const { name, kind } = match.food
   const rule = SUBSTITUTE_RULES.find(
-    ({ bases, products }) => bases.has(previousWord) && (products.includes(name) || products.includes(kind)),
+    ({ bases, products }) => bases.has(baseWord) && (products.includes(name) || products.includes(kind)),
   )
   return rule ? removeGroups(match, rule.replaces) : match
 }

@@ -1,4 +1,5 @@
 import { createWordSet, getAdjacentWord } from './tokens.js'
+import { isParticiple } from './wordClasses.js'
 
 /** Food names that are verbs in a step, unless a determiner, preposition or adjective precedes them. */
 const USUAL_VERBS = createWordSet(
@@ -8,12 +9,14 @@ const WORDS_BEFORE_VERBS = createWordSet('and or then to now just it them they y
 
 /** Food names that are verbs only before a particle or object. "Butter the tin" is absent, because it uses butter. */
 const OCCASIONAL_VERBS = createWordSet('cream fish beef pepper')
-const WORDS_AFTER_VERBS = createWordSet('the together out up them it')
+const WORDS_AFTER_VERBS = createWordSet('the together out up them it butter vegan softened')
 
 const COMPARED_PROPERTIES = createWordSet('size consistency texture thickness color colour')
 const COMPARISON_VERBS = createWordSet('resemble resembling')
 const COMPARISON_SUFFIXES = createWordSet('size sized shaped colored coloured')
-const WORDS_BEFORE_COMPARED_FOODS = createWordSet('a an fine coarse thick thin small large')
+const WORDS_BEFORE_COMPARED_FOODS = createWordSet('a an fine coarse thick thin small large wet damp')
+
+const isComparedFoodModifier = word => WORDS_BEFORE_COMPARED_FOODS.has(word) || isParticiple(word)
 
 function isVerb({ phrase, startIndex }, tokens) {
   const isCandidate =
@@ -31,7 +34,7 @@ function isVerb({ phrase, startIndex }, tokens) {
 function isComparison({ startIndex, endIndex }, tokens) {
   if (COMPARISON_SUFFIXES.has(getAdjacentWord(tokens, endIndex - 1, 1))) return true
   let offset = -1
-  while (WORDS_BEFORE_COMPARED_FOODS.has(getAdjacentWord(tokens, startIndex, offset))) offset -= 1
+  while (isComparedFoodModifier(getAdjacentWord(tokens, startIndex, offset))) offset -= 1
   const previousWord = getAdjacentWord(tokens, startIndex, offset)
   if (previousWord === 'of') return COMPARED_PROPERTIES.has(getAdjacentWord(tokens, startIndex, offset - 1))
   if (previousWord === 'like') return getAdjacentWord(tokens, startIndex, offset - 1) === 'look'

@@ -48,9 +48,13 @@ const NEGATIONS = createWordSet('non not')
 const FREE_COMPLEMENTS = createWordSet('range run of from')
 
 /** Words besides DESCRIPTORS that may separate a qualifier from its food. */
-const MODIFIERS = createWordSet(
-  'style flavored flavoured plain white brown red green dark light soft hard smoked dried thai italian',
-)
+const MODIFIERS = createWordSet(`
+  style friendly certified flavored flavoured plain white brown red green dark light soft hard smoked dried thai italian
+  greek old fashioned quick cooking instant steel cut short long crusty frozen store bought ready made rolled block
+  baking
+`)
+
+const isModifier = word => DESCRIPTORS.has(word) || MODIFIERS.has(word) || /^\d/.test(word)
 
 /** Returns the qualifiers in `tokens`, such as "gluten-free", as `{ startIndex, endIndex, removedGroups }`. */
 export function findQualifiers(tokens) {
@@ -65,7 +69,7 @@ function findScopeEndIndex(qualifier, ranges, tokens) {
   let index = qualifier.endIndex
   while (getAdjacentWord(tokens, index - 1, 1)) {
     const range = ranges.find(({ startIndex }) => startIndex === index)
-    if (!range && !DESCRIPTORS.has(tokens[index].word) && !MODIFIERS.has(tokens[index].word)) break
+    if (!range && !isModifier(tokens[index].word)) break
     index = range?.endIndex ?? index + 1
   }
   return index

@@ -1,11 +1,14 @@
 import { memoizeByText } from '../memoizeByText.js'
 import { analyzeIngredientName } from './ingredientName.js'
 import { createWordSet, getAdjacentWord, joinWords } from './tokens.js'
-import { DESCRIPTORS } from './wordClasses.js'
+import { DESCRIPTORS, isParticiple } from './wordClasses.js'
 
 const DEFINITE_WORDS = createWordSet('the your this that each remaining reserved')
 const CONTRAST_WORDS = createWordSet('or regular real normal ordinary dairy')
 const INTRODUCING_WORDS = createWordSet('with of some little')
+
+/** The kinds that a step calls by more than one name. */
+const KIND_REFERENCES = { bread: ['bread', 'toast'], stock: ['stock', 'broth'] }
 
 /** Last words that a step may omit or add: "the soy" for "soy sauce", "the egg yolks" for "eggs". */
 export const OPTIONAL_WORDS = createWordSet('seed powder flake paste sauce extract yolk white')
@@ -20,7 +23,8 @@ export const getReferencePhrases = memoizeByText(name => {
   for (const match of matches) {
     if (match.startIndex <= mainMatch.startIndex) phrases.add(match.phrase)
   }
-  if (mainMatch?.food.kind) phrases.add(mainMatch.food.kind)
+  const kind = mainMatch?.food.kind
+  for (const phrase of KIND_REFERENCES[kind] ?? (kind ? [kind] : [])) phrases.add(phrase)
   const words = mainMatch?.phrase.split(' ') ?? []
   if (words.length > 1 && OPTIONAL_WORDS.has(words.pop())) phrases.add(words.join(' '))
   return phrases
@@ -30,13 +34,19 @@ export const getReferencePhrases = memoizeByText(name => {
 function getLeadingWord(tokens, index) {
   for (let offset = -1; ; offset--) {
     const word = getAdjacentWord(tokens, index, offset)
-    if (!DESCRIPTORS.has(word) || DEFINITE_WORDS.has(word) || INTRODUCING_WORDS.has(word)) return word
+    const isAdjective = DESCRIPTORS.has(word) || isParticiple(word)
+    if (!isAdjective || DEFINITE_WORDS.has(word) || INTRODUCING_WORDS.has(word)) return word
   }
 }
 
 /** Returns whether a word such as "the" marks the food at `match` as already introduced. */
 export function isDefinite(match, tokens) {
   return DEFINITE_WORDS.has(getLeadingWord(tokens, match.startIndex))
+}
+
+/** Returns whether a word such as "regular" sets the food at `match` apart from its substitute. */
+export function isContrasted(match, tokens) {
+  return CONTRAST_WORDS.has(getLeadingWord(tokens, match.startIndex))
 }
 
 /**
@@ -49,7 +59,7 @@ export function isNewFood(match, tokens, ingredientName) {
   const leadingWord = getLeadingWord(tokens, match.startIndex)
   if (CONTRAST_WORDS.has(leadingWord)) return true
   const category = mainMatch?.food.category
-  if (DEFINITE_WORDS.has(leadingWord) || category === match.food.category) return false
+  if (category === match.food.category) return false
   return INTRODUCING_WORDS.has(leadingWord) || category === 'condiments'
 }
 

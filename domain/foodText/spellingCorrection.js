@@ -1,22 +1,30 @@
 import { distance } from 'fastest-levenshtein'
 
 const MIN_WORD_LENGTH = 4
-const MIN_WORD_LENGTH_FOR_TWO_EDITS = 7
+
+/** A shorter word is often one letter away from an unrelated one: "daisy" and "dairy", "tara" and "taro". */
+export const MIN_LONG_WORD_LENGTH = 6
 
 const sortLetters = word => [...word].sort().join('')
+const removeDoubleLetters = word => word.replace(/(.)\1/g, '$1')
 
-/** Returns the Levenshtein distance, with two swapped letters ("diary" for "dairy") counted as one edit. */
+/** Returns the Levenshtein distance, with swapped letters ("diary") or misplaced double letters counted as one edit. */
 function countEdits(word, candidate) {
   const editCount = distance(word, candidate)
-  return editCount === 2 && sortLetters(word) === sortLetters(candidate) ? 1 : editCount
+  if (editCount !== 2) return editCount
+  return [sortLetters, removeDoubleLetters].some(normalize => normalize(word) === normalize(candidate)) ? 1 : 2
 }
 
-/** Returns the item of `candidates` that `word` most likely misspells, or undefined. The first letter must agree. */
-export function findIntendedWord(word, candidates) {
+function isShortWordSubstitution(word, candidate) {
+  return word.length < MIN_LONG_WORD_LENGTH && word.length === candidate.length && distance(word, candidate) === 1
+}
+
+/** Returns the nearest of `candidates` within `maxEditCount` edits of `word` and with its first letter, or undefined. */
+export function findIntendedWord(word, candidates, maxEditCount) {
   if (word.length < MIN_WORD_LENGTH) return undefined
-  const maxEditCount = word.length < MIN_WORD_LENGTH_FOR_TWO_EDITS ? 1 : 2
   return candidates
     .filter(candidate => candidate[0] === word[0] && Math.abs(candidate.length - word.length) <= maxEditCount)
+    .filter(candidate => !isShortWordSubstitution(word, candidate))
     .map(candidate => ({ candidate, editCount: countEdits(word, candidate) }))
     .filter(({ editCount }) => editCount <= maxEditCount)
     .sort((a, b) => a.editCount - b.editCount)[0]?.candidate

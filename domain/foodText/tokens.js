@@ -3,8 +3,8 @@ import { memoizeByText } from '../memoizeByText.js'
 import { getCatalogIndex } from './catalogIndex.js'
 
 const LETTERS = '[a-zA-Z0-9\\u00c0-\\u1fff\\u3040-\\ud7ff]+'
-const CLAUSE_SEPARATORS = '.,;:!?()/+—–\n'
-const TOKEN_PATTERN = new RegExp(`${LETTERS}(?:['’]${LETTERS})*|[&${CLAUSE_SEPARATORS}]`, 'g')
+const CLAUSE_SEPARATORS = '.,;:!?()+—–\n'
+const TOKEN_PATTERN = new RegExp(`\\d:\\d|${LETTERS}(?:['’]${LETTERS})*|[&/${CLAUSE_SEPARATORS}]`, 'g')
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g
 const SPELLINGS = new Map(
   Object.entries(SPELLING_VARIANTS).flatMap(([spelling, variants]) => variants.map(variant => [variant, spelling])),
@@ -39,6 +39,7 @@ function singularizeWord(word) {
 
 const normalizeWord = memoizeByText(text => {
   if (text === '&') return 'and'
+  if (text === '/') return 'or'
   const word = singularizeWord(text.toLowerCase().normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, ''))
   return SPELLINGS.get(word) ?? word
 })

@@ -14,6 +14,9 @@ export const DESCRIPTORS = createWordSet(`
   leftover mature sharp aged
 `)
 
+/** Returns whether `word` has the form of "boiled" or "scrambled". */
+export const isParticiple = word => word.length > 4 && word.endsWith('ed')
+
 /** Words for a portion or part of a food, which do not identify it. */
 export const PORTION_WORDS = createWordSet(`
   leaf sprig stalk stick stem head bulb floret spear wedge slice piece chunk strip cube half bunch handful pinch knob

@@ -33,7 +33,10 @@ function listInstructions(value, depth = 0) {
   if (!isObject(value)) return [toPlainText(value)]
 
   const name = parseLine(collapseWhitespace(toPlainText(value.name))).content
-  const paragraphs = [toPlainText(value.text), ...listInstructions(value.itemListElement, depth + 1)].filter(Boolean)
+  const paragraphs = [
+    toPlainText(value.text ?? value.description),
+    ...listInstructions(value.itemListElement, depth + 1),
+  ].filter(Boolean)
   const isSection = toText(value['@type']).includes('HowToSection')
   if (paragraphs.length === 0 && !isSection) return [name]
 

@@ -8,6 +8,7 @@ const IDIOM_REPLACEMENTS = [
   [/\bhalf(?: an)?[ -]hour\b/gi, '30 minutes'],
   [/\bquarter of an hour\b/gi, '15 minutes'],
   [/\b(?:an?|another) (hour|minute)\b/gi, '1 $1'],
+  [/\b(hours?) hrs?\b/gi, '$1'],
   [/(\d) and a half\b/gi, '$1.5'],
   [/(\d)-(\d\/\d)/g, '$1 $2'],
   [/(\d)h(\d\d)\b(?! ?m)/gi, '$1h $2m'],

@@ -1,11 +1,14 @@
 import { getIngredientCategory } from '../ingredientCatalog.js'
+import { readLeadingAmount } from '../ingredientLine/leadingAmount.js'
 import { parseIngredientLine } from '../ingredientParser.js'
+import { isPortionUnit } from '../units.js'
 import { countWords, parseLine, parseLines, startsWithNumber } from './lines.js'
 
 /** The heading that ends a section without starting another. */
 export const UNTITLED_SECTION_HEADING = 'More ingredients'
 
 const MAX_LABEL_WORD_COUNT = 5
+const MAX_AMOUNT_LENGTH = 20
 const UNTITLED_HEADING = new RegExp(`^(?:Ingredients|${UNTITLED_SECTION_HEADING})$`, 'i')
 const INLINE_HEADING = /^(for [^:]{1,40}:) (.+)$/i
 const PURPOSE_LABEL = /^(?:for |to (?:serve|finish|garnish|decorate|assemble)$)/i
@@ -20,6 +23,25 @@ const isLabel = ({ marker, content }) =>
 function splitInlineHeading(line) {
   const match = line.marker === null && INLINE_HEADING.exec(line.content)
   return match ? [parseLine(match[1], line.startsBlock), parseLine(match[2])] : [line]
+}
+
+/** Returns whether `text` is an amount without a food. "8 cloves" names the spice. */
+function isBareAmount(text) {
+  if (text.length > MAX_AMOUNT_LENGTH || !startsWithNumber(text)) return false
+  const { rest, unit } = readLeadingAmount(text)
+  return rest === '' && !isPortionUnit(unit)
+}
+
+/** Joins "1 tbsp" and "oil", which a web page's table puts on two lines when copied. */
+function joinBareAmounts(lines) {
+  const isJoined = lines.map(
+    (line, index) =>
+      index + 1 < lines.length && !startsWithNumber(lines[index + 1].content) && isBareAmount(line.content),
+  )
+  return lines.flatMap((line, index) => {
+    if (isJoined[index - 1]) return []
+    return isJoined[index] ? [{ ...line, content: `${line.content} ${lines[index + 1].content}` }] : [line]
+  })
 }
 
 /** Returns the traits of a whole list that tell an unmarked heading ("Cookies") from an ingredient ("Salt"). */
@@ -53,7 +75,7 @@ function isHeading(line, nextLine, layout) {
 
 /** As `parseIngredientList`, for the result of `parseLines`. */
 export function parseIngredientLines(sourceLines) {
-  const lines = sourceLines.filter(line => line.content).flatMap(splitInlineHeading)
+  const lines = joinBareAmounts(sourceLines.filter(line => line.content)).flatMap(splitInlineHeading)
   const layout = describeLayout(lines)
   const ingredients = []
   let sectionTitle = ''

@@ -6,6 +6,8 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/
 const INVISIBLE_CHARACTERS = /[\0\u00ad\u200b\ufeff]/g
 const BULLET = /^(?:[-*+–—](?: |$)(?:\[[ x]\] )?|[-*](?=[\p{L}\p{N}])|[•·‣◦▪●○■□▢☐✓✔]\ufe0f? ?)/u
 const ORDINAL = /^(?:step ?\d{1,3}(?: ?[.:)–—-])?(?: |$)|\(?\d{1,3}[.)](?: |$|(?=\p{L}))|\d\ufe0f?\u20e3 ?)/iu
+/** The time and sender that a messaging app copies with each message: "[12/03, 18:22] Mum: ". */
+const MESSAGE_PREFIX = /^\[(?=[^\]]{0,14}\d:\d\d)[\d/.,: apm-]{5,30}\] [^:]{1,40}: /i
 const HORIZONTAL_RULE = /^[-=_*~—]{3,}$/
 const HEADING_PATTERNS = [
   /^#{1,6}(?: |(?=\p{L}))(.+)$/u,
@@ -53,7 +55,9 @@ export function parseLines(text) {
       `text must have at most ${MAX_RECIPE_TEXT_LENGTH} characters, received ${text.length}`,
     )
   }
-  const sourceLines = text.split(LINE_BREAK).map(line => collapseWhitespace(line).replace(HORIZONTAL_RULE, ''))
+  const sourceLines = text
+    .split(LINE_BREAK)
+    .map(line => collapseWhitespace(line).replace(MESSAGE_PREFIX, '').replace(HORIZONTAL_RULE, ''))
   return sourceLines.flatMap((line, index) => (line ? [parseLine(line, !sourceLines[index - 1])] : []))
 }
 

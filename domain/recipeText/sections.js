@@ -13,6 +13,8 @@ const createHeadingPattern = names =>
 /** The labels of a web recipe card's buttons, which are copied with its heading: "Ingredients 1x 2x 3x". */
 const SCALE_BUTTONS = String.raw`(?: ?(?:[\d./]{1,3}x|US Customary|Metric)){0,8}`
 
+const BUTTON_LINE = new RegExp(`^(?:${SCALE_BUTTONS}|cook mode\\b.{0,50}|prevent your screen from going dark)$`, 'i')
+
 const SECTION_HEADINGS = Object.entries({
   ingredients: createHeadingPattern(`ingredients?(?: list)?${SCALE_BUTTONS}|(?:what )?you(?:['’]ll| will)? need`),
   steps: createHeadingPattern(
@@ -27,7 +29,8 @@ const YIELD_LABEL = 'serves|servings?|portions|yields?|makes|feeds'
 const TIME_LABEL = '(?:prep|preparation|cook|cooking|active|total) time|(?:prep|total|time)(?=:)|ready in'
 const DETAIL_LABEL = new RegExp(`^(?:${YIELD_LABEL}|${TIME_LABEL}):?$`, 'i')
 const DETAIL_LINE = new RegExp(
-  `^\\(?(?:(?:${YIELD_LABEL}|${TIME_LABEL}):? ?(?:about )?${NUMBER_PATTERN}.{0,80}` +
+  `^\\(?(?:(?:this |original )?recipe (?:\\(1x\\) )?)?` +
+    `(?:(?:${YIELD_LABEL}|${TIME_LABEL}):? ?(?:about )?${NUMBER_PATTERN}.{0,80}` +
     `|(?:for )?${NUMBER_PATTERN}${UPPER_BOUND_PATTERN} (?:servings?|portions?|people)[.)]?|for \\d{1,2})$`,
   'i',
 )
@@ -94,7 +97,10 @@ function groupByHeading(lines) {
   for (const line of lines) {
     const heading = matchHeading(line)
     const isSingleNote =
-      URL_LINE.test(line.text) || HASHTAG_LINE.test(line.text) || (heading?.section === 'notes' && heading.inlineText)
+      URL_LINE.test(line.text) ||
+      HASHTAG_LINE.test(line.text) ||
+      BUTTON_LINE.test(line.text) ||
+      (heading?.section === 'notes' && heading.inlineText)
     const isInFinalNotes = section === 'notes' && groups.ingredients.length > 0 && groups.steps.length > 0
     if (isSingleNote || isInFinalNotes) {
       groups.notes.push(line)

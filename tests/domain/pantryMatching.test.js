@@ -20,6 +20,19 @@ describe('createPantryMatcher', () => {
   })
 
   test.each([
+    ['rice', 'basmati rice'],
+    ['onions', 'red onion'],
+    ['eggs', 'egg yolks'],
+    ['pasta', 'penne'],
+  ])('lets %j cover %j, and not the reverse', (generalName, varietyName) => {
+    expect(matchBothWays(generalName, varietyName)).toEqual([true, false])
+  })
+
+  test.each([
+    ['rice flour', 'flour'],
+    ['cream cheese', 'cheese'],
+    ['spring onions', 'onions'],
+    ['gluten-free penne', 'pasta'],
     ['oat milk', 'milk'],
     ['peanut butter', 'butter'],
     ['vegan butter', 'butter'],

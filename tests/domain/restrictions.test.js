@@ -1,10 +1,5 @@
 import { findConflicts, getSupportedDietTags } from '../../domain/restrictions.js'
-
-function buildRecipe({ title = 'Dinner', names = ['rice'], note = '', step = 'Serve.', dietTags }) {
-  return { title, ingredients: names.map(name => ({ name, note })), steps: [{ text: step }], dietTags }
-}
-
-const findFoods = (fields, restrictions) => findConflicts(buildRecipe(fields), restrictions).map(({ food }) => food)
+import { buildRecipe, findFoods } from '../support/restrictionFixtures.js'
 
 /** Expands `{ key: [a, b] }` to the rows `[key, a]` and `[key, b]`. */
 const createRows = table => Object.entries(table).flatMap(([key, names]) => names.map(name => [key, name]))
@@ -13,7 +8,7 @@ describe('findConflicts with an allergy', () => {
   test.each(
     createRows({
       gluten: ['soy sauce', 'semolina', 'pearl barley', 'orecchiette', 'panko', 'lager', 'wheat-free bread'],
-      coeliac: ['plain flour'],
+      coeliac: ['plain flour', 'pork sausages', 'chicken stock cube', 'vegan mince', 'tabbouleh'],
       wheat: ['couscous', 'spelt'],
       dairy: ['ghee', 'lactose-free milk', 'Crème Fraîche', 'pesto', 'goat’s cheese', 'coconut ice cream'],
       'lactose intolerant': ['butter'],
@@ -21,17 +16,19 @@ describe('findConflicts with an allergy', () => {
       egg: ['mayonnaise', 'EGGS', 'eggs free range', 'meringues'],
       peanut: ['peanuts', 'satay sauce', 'groundnut oil', 'mixed nuts'],
       nuts: ['pesto', 'marzipan', 'almond milk', 'peanut butter', 'vegan pesto'],
-      'tree nuts': ['pesto', 'Nutella'],
+      'tree nuts': ['pesto', 'Nutella', 'vegan cheese', 'Waldorf salad'],
       soy: ['tofu', 'soya milk', 'gluten-free soy sauce'],
       fish: ['Worcestershire sauce', 'anchovies', 'dashi', 'lionfish', 'skinless fillets'],
       shellfish: ['prawns', 'oyster sauce', 'Thai red curry paste'],
       crustaceans: ['crabmeat'],
       molluscs: ['calamari'],
       sesame: ['tahini', 'hummus', 'houmous', 'za’atar'],
-      celery: ['celeriac', 'vegetable stock'],
-      mustard: ['Dijon'],
+      celery: ['celeriac', 'ketchup', 'vegetable stock'],
+      mustard: ['Dijon', 'mayonnaise'],
       lupin: ['lupin flour'],
       sulfites: ['white wine'],
+      seeds: ['tahini'],
+      cheese: ['pesto'],
       kiwi: ['kiwifruit'],
       cilantro: ['fresh coriander'],
       coriander: ['cilantro'],
@@ -51,7 +48,7 @@ describe('findConflicts with an allergy', () => {
       egg: ['eggplant', 'vegan mayonnaise', 'flax eggs', 'egg-free tagliatelle'],
       nuts: ['nutmeg', 'butternut squash', 'coconut milk', 'water chestnuts', 'chestnut mushrooms', 'nut-free pesto'],
       peanut: ['pecan nuts'],
-      'tree nuts': ['peanuts'],
+      'tree nuts': ['peanuts', 'nut-free vegan cheese'],
       gluten: [
         'buckwheat',
         'gluten-free pasta',
@@ -59,6 +56,10 @@ describe('findConflicts with an allergy', () => {
         'brown rice flour',
         'chickpea penne',
         'ginger ale',
+        'tamari (not soy sauce)',
+        'gluten-free 1:1 baking flour',
+        'gluten-free old-fashioned oats',
+        'chorizo sausage',
       ],
       wheat: ['barley'],
       dairy: [
@@ -70,6 +71,9 @@ describe('findConflicts with an allergy', () => {
         'butter beans',
         'peanut butter',
         'non-dairy cream cheese',
+        'dairy-free 70% dark chocolate',
+        'plant butter',
+        'oat-based cream',
       ],
       shellfish: ['oyster mushrooms', 'oyster or shiitake mushrooms', 'crab apples'],
       oysters: ['oyster mushrooms'],
@@ -88,6 +92,9 @@ describe('findConflicts with an allergy', () => {
     'non-vegan butter',
     'whole or oat milk',
     'coconut, milk',
+    'milk (dairy/non-dairy)',
+    'butter (vegan: oil)',
+    'butter or drained beans',
   ])('reports the dairy beside a substitute in %j', name => {
     expect(findFoods({ names: [name] }, { allergies: 'dairy' })).toEqual([name])
   })
@@ -116,69 +123,14 @@ describe('findConflicts with a diet', () => {
         'cauliflower steaks',
         'kale, ribs removed',
         'dark roast coffee',
+        'tempeh bacon',
+        'cashew parmesan',
+        'aquafaba mayo',
         'vegetable stock',
       ],
     }),
   )('%j allows %j', (diet, name) => {
     expect(findFoods({ names: [name] }, { diets: [diet] })).toEqual([])
-  })
-})
-
-describe('findConflicts in an ingredient note', () => {
-  test.each([
-    ['oil', 'or butter', 'dairy', ['butter']],
-    ['oat milk', 'or milk', 'dairy', ['milk']],
-    ['pasta', 'certified gluten-free', 'gluten', []],
-    ['pasta', 'gluten-free if needed', 'gluten', ['pasta']],
-  ])('reads %j with the note %j for %s as %j', (name, note, allergies, expected) => {
-    expect(findFoods({ names: [name], note }, { allergies })).toEqual(expected)
-  })
-})
-
-describe('findConflicts in a title', () => {
-  test.each([
-    ['Peanut Noodles', 'rice', 'peanut', ['peanut']],
-    ['Crab Cakes', 'potatoes', 'shellfish', ['crab']],
-    ['Vegan Chili with Bacon', 'beans', 'meat', ['bacon']],
-    ['Banana Pancakes', 'rice flour', 'gluten', []],
-    ['Lemon Pasta', 'gluten-free penne', 'gluten', []],
-    ['Vegan Mac and Cheese', 'cashews', 'dairy', []],
-  ])('reads %j with %j listed for %s as %j', (title, name, allergies, expected) => {
-    expect(findFoods({ title, names: [name] }, { allergies })).toEqual(expected)
-  })
-})
-
-describe('findConflicts in a step', () => {
-  test.each([
-    ['Grease the tin with butter.', 'rice', 'dairy', 'butter'],
-    ['Grease the tin with butter.', 'peanut butter', 'dairy', 'butter'],
-    ['Butter the tin.', 'peanut butter', 'dairy', 'butter'],
-    ['Fry in butter.', 'peanut butter', 'dairy', 'butter'],
-    ['Melt the butter.', 'butter beans', 'dairy', 'butter'],
-    ['Whip the cream.', 'cream of tartar', 'dairy', 'cream'],
-    ['Add ordinary milk.', 'oat milk', 'dairy', 'milk'],
-    ['Melt the vegan butter then add milk.', 'vegan butter', 'dairy', 'milk'],
-    ['Serve with salad and toast.', 'rice', 'gluten', 'toast'],
-    ['Serve with rolls.', 'rice', 'gluten', 'rolls'],
-  ])('reports %j with %j listed for %s', (step, name, allergies, expectedFood) => {
-    expect(findFoods({ names: [name], step }, { allergies })).toEqual([expectedFood])
-  })
-
-  test.each([
-    ['Add the milk.', 'oat milk', 'dairy'],
-    ['Pour in milk.', 'coconut milk', 'dairy'],
-    ['Grease the tin with butter.', 'vegan butter', 'dairy'],
-    ['Cream the butter and sugar.', 'vegan butter', 'dairy'],
-    ['Drain the pasta.', 'gluten-free penne', 'gluten'],
-    ['Add the soy.', 'gluten-free soy sauce', 'gluten'],
-    ['Toast the cumin, then roll into balls.', 'rice', 'gluten'],
-    ['Line a cake tin.', 'rice', 'gluten'],
-    ['Rub until it resembles fine breadcrumbs.', 'rice flour', 'gluten'],
-    ['Pack the rolls into a pan.', 'vine leaves', 'gluten'],
-    ['Shape into walnut-sized balls.', 'rice', 'nuts'],
-    ['Fish out the bay leaf.', 'rice', 'fish'],
-  ])('allows %j with %j listed for %s', (step, name, allergies) => {
-    expect(findFoods({ names: [name], step }, { allergies })).toEqual([])
   })
 })
 

@@ -29,6 +29,7 @@ describe('mergeShoppingItems', () => {
 
   test.each([
     { first: [1, '', 'lime'], second: [2, '', 'limes'], expected: [3, '', 'limes'] },
+    { first: [1, '', 'red chilli'], second: [1, '', 'red chilli'], expected: [2, '', 'red chillies'] },
     { first: [1, 'tsp', 'cumin'], second: [2, 'teaspoons', 'Cumin'], expected: [3, 'tsp', 'cumin'] },
     { first: [50, 'g', 'Époisses'], second: [25, 'grams', 'epoisses'], expected: [75, 'g', 'Époisses'] },
     { first: [1, '', 'garlic clove'], second: [2, 'cloves', 'garlic'], expected: [3, '', 'garlic cloves'] },

@@ -45,6 +45,7 @@ describe('schema.org import', () => {
     ['strings', ['Mix.', 'Bake.']],
     ['HowToStep objects', [buildStep('Mix.'), buildStep('Bake.')]],
     ['steps whose name repeats the text or counts it', [buildStep('Mix.', 'Mix'), buildStep('Bake.', 'Step 2')]],
+    ['steps that have only a description', [{ description: 'Mix.' }, { description: 'Bake.' }]],
     ['steps that have only a name', [buildStep(undefined, 'Mix.'), buildStep(undefined, 'Bake.')]],
   ])('reads instructions given as %s', (_form, instructions) => {
     expect(importStepTexts(instructions)).toEqual(['Mix.', 'Bake.'])

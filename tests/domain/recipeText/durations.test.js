@@ -43,6 +43,7 @@ describe('parseTimeField', () => {
   test.each([
     ['1 hr, 30 min', 90],
     ['1h 30m', 90],
+    ['1 hour hr 30 minutes mins', 90],
     ['1h30', 90],
     ['1:30', 90],
     ['22m', 22],

@@ -10,12 +10,25 @@ describe('parseIngredientList', () => {
     ])
   })
 
-  test.each(['- 2 eggs', '-2 eggs', '•\t2 eggs', '▢ 2 eggs', '- [ ] 2 eggs', '1. 2 eggs', '\r\n 2\u00a0eggs \r\n'])(
-    'reads %j as 2 eggs',
-    text => {
-      expect(parseIngredientList(text)).toMatchObject([{ name: 'eggs', quantity: 2 }])
-    },
-  )
+  test.each([
+    '- 2 eggs',
+    '-2 eggs',
+    '•\t2 eggs',
+    '▢ 2 eggs',
+    '🥚 2 eggs',
+    '✅2 eggs',
+    '2\neggs',
+    '2 [eggs](https://example.com)',
+    '- [ ] 2 eggs',
+    '1. 2 eggs',
+    '\r\n 2\u00a0eggs \r\n',
+  ])('reads %j as 2 eggs', text => {
+    expect(parseIngredientList(text)).toMatchObject([{ name: 'eggs', quantity: 2 }])
+  })
+
+  test('drops the comma that a recipe card puts at the start of a note', () => {
+    expect(parseIngredientList('1 onion (, chopped)')).toMatchObject([{ name: 'onion', note: 'chopped' }])
+  })
 
   test('does not take a decimal quantity for a list number', () => {
     expect(parseIngredientList('1.5 cups milk')).toMatchObject([{ quantity: 1.5 }])

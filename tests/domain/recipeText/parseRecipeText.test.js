@@ -26,6 +26,9 @@ describe('parseRecipeText layouts', () => {
     ['ingredients on the heading line', `Title: Pancakes\nIngredients: 200 g flour, 2 eggs, salt\nMethod: ${STEPS}`],
     ['a byte order mark and CRLF', `\ufeffPancakes\n${BODY}`.replaceAll('\n', '\r\n')],
     ['scale buttons', `Pancakes\nEquipment\nPan\nIngredients 1x2x3x\n▢\n${INGREDIENTS}\nInstructions\n${STEPS}`],
+    ['buttons on their own lines', `Pancakes\nIngredients\n1x2x3x\n${INGREDIENTS}\nCook Mode\nMethod\n${STEPS}`],
+    ['a yield sentence', `Pancakes\nIngredients\nOriginal recipe (1X) yields 4 servings\n${INGREDIENTS}\n${STEPS}`],
+    ['message timestamps', `[12/03, 18:22] Mum: Pancakes\n[12/03, 18:23] Mum: ${INGREDIENTS}\n${STEPS}`],
     ['hashtags', `Pancakes\n${BODY}\n#brunch #easy`],
     ['a link above the title', `https://example.com/pancakes\nPancakes\n${BODY}`],
   ])('reads a recipe with %s', (_layout, text) => {
