@@ -37,7 +37,8 @@ export const BAKERY = {
       contains: ['wheat', 'sesame'],
       illustration: 'bread',
       kind: 'bread',
-      names: 'burger bun = hamburger bun = hamburger roll = burger roll, seeded bun, simit, everything bagel, manakish',
+      names: `burger bun = hamburger bun = hamburger roll = burger roll, seeded bun = seeded roll,
+        seeded bread = seeded loaf, simit, everything bagel, manakish, muffuletta`,
     },
     {
       contains: ['wheat', 'dairy'],
@@ -50,7 +51,11 @@ export const BAKERY = {
     { contains: ['wheat', 'dairy', 'egg'], illustration: 'waffle', names: 'waffle' },
     { contains: ['wheat', 'dairy', 'egg'], illustration: 'doughnut', names: 'doughnut' },
     { contains: ['wheat', 'dairy', 'egg'], illustration: 'cupcake', names: 'cupcake, muffin' },
-    { contains: ['wheat', 'dairy', 'egg'], illustration: 'pie', names: 'pie, quiche, galette, tartlet, tarte' },
+    {
+      contains: ['wheat', 'dairy', 'egg'],
+      illustration: 'pie',
+      names: 'pie, quiche, galette, tartlet, tarte, fruit tart, custard tart, lemon tart',
+    },
     {
       contains: ['wheat', 'dairy', 'egg'],
       illustration: 'cake',
@@ -116,7 +121,10 @@ export const BAKERY = {
     { contains: ['wheat', 'sesame'], illustration: 'falafel', names: 'falafel' },
     { contains: ['soy'], names: 'edamame = edamame bean' },
     { contains: ['egg', 'wheat'], names: 'quorn' },
-    { contains: ['soy', 'wheat'], names: 'veggie burger, veggie sausage = vegetarian sausage = vegan sausage' },
+    {
+      contains: ['soy', 'wheat'],
+      names: 'veggie burger, impossible burger, veggie sausage = vegetarian sausage = vegan sausage',
+    },
     { names: 'hash brown = hash brown potato, tater tot' },
   ],
 }

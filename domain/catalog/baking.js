@@ -31,11 +31,11 @@ export const BAKING = {
         orange blossom water = orange flower water, golden syrup, corn syrup, glucose = glucose syrup, treacle,
         molasses, sweetener, stevia, splenda, sucralose, erythritol, xylitol, glycerine = glycerin,
         shortening = crisco, vegetable suet, cooking spray = baking spray, spray, sprinkles = hundred and thousand,
-        nonpareil, glace cherry = candied cherry, maraschino cherry, candied peel = mixed peel,
         crystallized ginger = crystallised ginger = candied ginger, stem ginger, angelica, cocoa butter = cacao butter,
         carob, egg replacer, gold leaf, mix, gum, tartaric acid, ascorbic acid, lye, sure jell, sanding sugar, dragee,
-        glitter, food dye, isomalt, dextrose, fructose, sorghum syrup`,
+        glitter, food dye, isomalt, dextrose, fructose, sorghum syrup, nonpareil`,
     },
+    { contains: ['sulphite'], names: 'glace cherry = candied cherry, maraschino cherry, candied peel = mixed peel' },
     {
       illustration: 'coconut',
       names: 'coconut, desiccated coconut = shredded coconut, coconut flake = flaked coconut = coconut chip',
@@ -80,7 +80,7 @@ export const BAKING = {
     {
       contains: ['tree-nut'],
       names: `ground almond = almond flour = almond meal, marzipan = almond paste, pistachio paste, praline,
-        gianduja = gianduia`,
+        gianduja = gianduia, nougatine`,
     },
   ],
 }

@@ -58,7 +58,7 @@ export const CANNED_GOODS = {
     },
     { contains: ['meat', 'wheat', 'celery'], names: 'gravy, gravy granule = gravy mix, bisto' },
     { names: 'soup, gazpacho, ratatouille' },
-    { contains: ['wheat', 'celery'], names: 'minestrone' },
+    { contains: ['wheat', 'celery'], names: 'minestrone, vegetable soup' },
     {
       contains: ['dairy', 'wheat'],
       names: `cream of mushroom, cream of tomato, cream of potato, cream of onion, cream of asparagus,

@@ -6,7 +6,7 @@ export const CONDIMENTS = {
     { illustration: 'coconut', kind: 'oil', names: 'coconut oil' },
     { contains: ['peanut'], kind: 'oil', names: 'peanut oil = groundnut oil = arachis oil' },
     { contains: ['soy'], kind: 'oil', names: 'soybean oil = soy oil' },
-    { contains: ['sesame'], kind: 'oil', names: 'sesame oil = gingelly oil' },
+    { contains: ['sesame'], kind: 'oil', names: 'sesame oil = gingelly oil = til oil' },
     {
       kind: 'vinegar',
       names: 'vinegar, cider vinegar = apple cider vinegar, rice vinegar = rice wine vinegar, sushi vinegar',
@@ -41,7 +41,7 @@ export const CONDIMENTS = {
       kind: 'mustard',
       names: 'mustard, dijon, wholegrain mustard = whole grain mustard = grainy mustard, karashi, kasundi, mostarda',
     },
-    { contains: ['mustard', 'wheat'], names: 'english mustard, piccalilli' },
+    { contains: ['mustard', 'wheat'], names: 'english mustard = colman, piccalilli' },
     {
       contains: ['mustard'],
       names:
@@ -58,7 +58,10 @@ export const CONDIMENTS = {
     { contains: ['egg', 'dairy'], names: 'hollandaise, bearnaise, ranch, blue cheese dressing, creamy dressing' },
     { contains: ['egg', 'dairy'], illustration: 'jar', names: 'lemon curd, lime curd, orange curd, fruit curd' },
     { contains: ['egg', 'dairy', 'fish', 'mustard'], names: 'caesar, caesar dressing, green goddess' },
-    { contains: ['dairy', 'wheat'], names: 'bechamel = white sauce, mornay, cheese sauce, bread sauce' },
+    {
+      contains: ['dairy', 'wheat'],
+      names: 'bechamel = white sauce, mornay, cheese sauce, bread sauce, peppercorn sauce, stroganoff sauce',
+    },
     { contains: ['dairy', 'wheat', 'meat'], names: 'veloute' },
     {
       contains: ['dairy'],
@@ -83,7 +86,8 @@ export const CONDIMENTS = {
       names: `soy sauce = soy = shoyu = light soy sauce = light soy, dark soy sauce = dark soy,
         kecap manis = ketjap manis = sweet soy, teriyaki, gochujang, doubanjiang = chili bean paste = chili bean sauce,
         black bean sauce = black bean paste, black bean garlic sauce, yellow bean sauce, bean sauce, tianmianjiang,
-        tonkatsu sauce = katsu sauce, yakitori sauce, yakisoba sauce, okonomiyaki sauce, eel sauce, maggi`,
+        tonkatsu sauce = katsu sauce, yakitori sauce, yakisoba sauce, okonomiyaki sauce, eel sauce, maggi,
+        mushroom oyster sauce`,
     },
     {
       contains: ['soy', 'wheat', 'sesame'],
@@ -98,9 +102,9 @@ export const CONDIMENTS = {
     {
       contains: ['fish'],
       names: `fish sauce = nam pla = nuoc mam = patis, nuoc cham, nam jim, colatura, garum, anchovy paste,
-        gentleman relish, tapenade, puttanesca`,
+        gentleman relish, tapenade, puttanesca, anchoiade`,
     },
-    { contains: ['fish', 'gluten'], names: 'worcestershire sauce = worcestershire = worcester sauce' },
+    { contains: ['fish', 'gluten'], names: 'worcestershire sauce = worcestershire = worcester sauce = lea and perrin' },
     { contains: ['gluten'], names: 'brown sauce = hp sauce, steak sauce, branston' },
     { contains: ['gluten', 'celery'], illustration: 'jar', names: 'yeast extract = marmite = vegemite' },
     {
@@ -116,7 +120,7 @@ export const CONDIMENTS = {
       names: 'kimchi, bagoong, nam prik, tom yum paste, laksa paste',
     },
     { contains: ['mustard'], illustration: 'jar', names: 'curry paste, curry sauce, lime pickle = achar' },
-    { contains: ['peanut'], illustration: 'peanuts', names: 'peanut butter' },
+    { contains: ['peanut'], illustration: 'peanuts', names: 'peanut butter = pb, pb2' },
     { contains: ['tree-nut'], illustration: 'jar', names: 'almond butter, cashew butter, hazelnut butter' },
     { contains: ['tree-nut', 'peanut'], illustration: 'jar', names: 'nut butter' },
     { illustration: 'jar', names: 'sunflower butter = sunflower seed butter = sunbutter, coconut butter' },

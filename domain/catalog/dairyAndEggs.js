@@ -27,7 +27,7 @@ export const DAIRY_AND_EGGS = {
       contains: ['dairy'],
       names: `dairy, curd, whey, casein, caseinate, lactose, butterfat, khoya = khoa = mawa, margarine = oleo,
         buttery spread, buttered, tzatziki, raita, kashk, jameed, doogh, viili, filmjolk, amasi, rabri, shrikhand,
-        cacik, posset, syllabub, junket, blancmange, kheer`,
+        cacik, posset, syllabub, junket, blancmange, kheer, cheesy, milky, lurpak, kerrygold`,
     },
     {
       contains: ['dairy'],
@@ -72,7 +72,7 @@ export const DAIRY_AND_EGGS = {
       names: `egg = hen egg = chicken egg, egg yolk = yolk, egg white, duck egg, quail egg, goose egg,
         egg wash = eggwash`,
     },
-    { contains: ['egg'], names: 'albumen, egg substitute, tamago, tamagoyaki, spanish tortilla' },
+    { contains: ['egg'], names: 'albumen, eggy, egg substitute, tamago, tamagoyaki, spanish tortilla' },
     { contains: ['egg', 'dairy'], illustration: 'custard', names: 'custard, flan, creme caramel' },
     {
       contains: ['egg', 'dairy'],

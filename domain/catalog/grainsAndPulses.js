@@ -21,7 +21,7 @@ export const GRAINS_AND_PULSES = {
       illustration: 'pasta',
       kind: 'pasta',
       names: `egg pasta, fresh pasta, tagliatelle, pappardelle, tagliolini = taglierini, garganelli,
-        spaetzle = spatzle`,
+        spaetzle = spatzle, fresh lasagne = fresh lasagne sheet, fresh fettuccine, fresh linguine, fresh spaghetti`,
     },
     {
       contains: ['wheat', 'egg', 'dairy'],
@@ -79,7 +79,8 @@ export const GRAINS_AND_PULSES = {
     {
       contains: ['wheat'],
       kind: 'breadcrumb',
-      names: 'breadcrumb = bread crumb, panko, crumb, pangrattato, matzo meal, cracker meal, rusk',
+      names:
+        'breadcrumb = bread crumb, panko, crumb, pangrattato, matzo meal, cracker meal, rusk, breading, shake n bake',
     },
     { contains: ['wheat'], names: 'crouton, stuffing = stuffing mix, french fried onion = crispy fried onion' },
     {

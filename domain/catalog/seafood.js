@@ -29,7 +29,10 @@ export const SEAFOOD = {
         sevruga, milt, tarako`,
     },
     { contains: ['fish'], illustration: 'sushi', names: 'sushi' },
-    { contains: ['fish', 'wheat', 'egg'], names: 'fish cake = fishcake, fish ball, kamaboko, gefilte, taramasalata' },
+    {
+      contains: ['fish', 'wheat', 'egg'],
+      names: 'fish cake = fishcake, fish ball = fishball, kamaboko, gefilte, taramasalata',
+    },
     {
       contains: ['fish', 'crustacean', 'wheat', 'egg'],
       names: 'surimi = crab stick = imitation crab = imitation crabmeat',

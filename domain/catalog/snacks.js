@@ -15,7 +15,9 @@ export const SNACKS = {
       names: `pumpkin seed = pepita, sunflower seed, chia = chia seed, flaxseed = flax = flax seed = linseed,
         hemp seed = hemp heart`,
     },
+    { contains: ['peanut'], names: 'bamba, cracker jack' },
     { contains: ['sesame'], names: 'mixed seed = seed mix' },
+    { contains: ['sesame', 'wheat'], kind: 'cracker', names: 'seeded cracker' },
     { contains: ['sesame', 'tree-nut'], names: 'halva = halvah = halwa' },
     { illustration: 'popcorn', names: 'popcorn' },
     { contains: ['wheat'], illustration: 'pretzel', names: 'pretzel' },
@@ -62,7 +64,10 @@ export const SNACKS = {
     { contains: ['wheat', 'dairy', 'egg'], names: 'wafer, nilla, stroopwafel, tuile, pizzelle, brandy snap, rugelach' },
     { contains: ['wheat', 'egg'], names: 'ladyfinger = lady finger = sponge finger = savoiardi' },
     { contains: ['wheat'], names: 'ice cream cone = sugar cone, licorice, twizzler' },
-    { contains: ['wheat', 'egg', 'dairy', 'tree-nut'], names: 'biscotti = cantucci = cantuccini, lebkuchen' },
+    {
+      contains: ['wheat', 'egg', 'dairy', 'tree-nut'],
+      names: 'biscotti = cantucci = cantuccini, lebkuchen, florentine',
+    },
     { contains: ['dairy', 'tree-nut', 'wheat', 'slaughter-byproduct'], names: 'rocky road' },
     { contains: ['egg', 'tree-nut'], names: 'amaretti, macaron, macaroon, dacquoise, nougat = torrone = turron' },
     {
@@ -100,7 +105,7 @@ export const SNACKS = {
     {
       contains: ['dairy', 'soy', 'tree-nut'],
       illustration: 'chocolate',
-      names: 'toblerone, heath, skor, daim, almond joy',
+      names: 'toblerone, heath, skor, daim, almond joy, baci',
     },
     { contains: ['dairy', 'soy', 'tree-nut', 'wheat'], illustration: 'chocolate', names: 'ferrero, kinder bueno' },
   ],

@@ -35,14 +35,14 @@ export const SPICES = {
         gingerbread spice, ras el hanout, baharat, berbere, advieh, tajin, sazon, adobo, cajun seasoning,
         jerk seasoning, taco seasoning, poultry seasoning, steak seasoning, steak rub, liquid smoke, hawaij,
         khmeli suneli, quatre epice, file powder, long pepper, cubeb, kokum, anardana, wattleseed, seasoned salt,
-        garlic salt, onion salt, pink peppercorn, green peppercorn, curry`,
+        garlic salt, onion salt, pink peppercorn, green peppercorn, curry, paella seasoning, burrito seasoning`,
     },
     {
       contains: ['mustard'],
       names: `mustard seed, mustard powder = dry mustard = ground mustard, curry powder, panch phoron, pickling spice,
         vadouvan`,
     },
-    { contains: ['celery'], names: 'celery salt, celery seed' },
+    { contains: ['celery'], names: 'celery salt, celery seed, celery flake' },
     { contains: ['celery', 'mustard'], names: 'old bay, seafood seasoning, crab boil' },
     {
       contains: ['sesame'],

@@ -13,6 +13,7 @@ const WORDS_AFTER_VERBS = createWordSet('the together out up them it butter vega
 
 const COMPARED_PROPERTIES = createWordSet('size consistency texture thickness color colour')
 const COMPARISON_VERBS = createWordSet('resemble resembling')
+const WORDS_BEFORE_LIKE = createWordSet('look taste smell feel up tightly')
 const COMPARISON_SUFFIXES = createWordSet('size sized shaped colored coloured')
 const WORDS_BEFORE_COMPARED_FOODS = createWordSet('a an fine coarse thick thin small large wet damp')
 
@@ -37,7 +38,7 @@ function isComparison({ startIndex, endIndex }, tokens) {
   while (isComparedFoodModifier(getAdjacentWord(tokens, startIndex, offset))) offset -= 1
   const previousWord = getAdjacentWord(tokens, startIndex, offset)
   if (previousWord === 'of') return COMPARED_PROPERTIES.has(getAdjacentWord(tokens, startIndex, offset - 1))
-  if (previousWord === 'like') return getAdjacentWord(tokens, startIndex, offset - 1) === 'look'
+  if (previousWord === 'like') return WORDS_BEFORE_LIKE.has(getAdjacentWord(tokens, startIndex, offset - 1))
   return COMPARISON_VERBS.has(previousWord)
 }
 

@@ -17,14 +17,15 @@ const DISH_WORDS = createWordSet(`
   galette quiche tarte torte crumble cobbler pudding custard mousse fudge porridge granola fritter croquette latke
   falafel dumpling gyoza empanada samosa tempura katsu schnitzel burger meatball meatloaf kofta kebab shawarma gyro
   carnitas steak bolognese ragu chowder bisque minestrone gravy latte milkshake soup broth focaccia souvlaki ravioli
-  gnocchi risotto gratin tabbouleh fattoush panzanella shakshuka colcannon
+  gnocchi risotto gratin tabbouleh fattoush panzanella shakshuka colcannon lasagne burrito enchilada moussaka paella
+  gumbo jambalaya ceviche
 `)
 
 /** Catalog names that in a sentence usually mean a mixture in progress, a part of a listed food, or no food at all. */
 const WORDS_IGNORED_IN_SENTENCES = createWordSet(`
   dough batter crust crumb patty roux curd icing frosting sponge breaded battered heart leg breast thigh shoulder neck
   cheek belly shin knuckle tongue brain chop cutlet chuck game horse squirrel buffalo smelt perch frank brat uni stout
-  ramp fillet bone roast joint fat dab elbow teal
+  ramp fillet bone roast joint fat dab elbow teal cheesy milky eggy breading florentine
 `)
 
 /** Catalog names that in a sentence are a food only after "with": "top with brittle", but not "bake until brittle". */
@@ -39,11 +40,12 @@ function isIgnoredInSentence({ phrase, startIndex }, tokens) {
 /** What a cook makes from the ingredients. "The rolls" in a step are not a further food, but "serve with rolls" is. */
 const RESULT_PHRASES = new Set(
   splitList(`roll, wrap, sandwich, toast, loaf, flatbread, cake, pancake, cookie, fritter, dumpling, burger, meatball,
-    steak, broth, gravy, custard, vinaigrette, cheese sauce, white sauce, bechamel, risotto, gratin, onion ring`),
+    steak, broth, gravy, custard, vinaigrette, cheese sauce, white sauce, bechamel, risotto, gratin, onion ring, ragu,
+    ganache`),
 )
 
-function analyzeSentences(tokens) {
-  const matches = applyQualifiers(removeNegatedFoods(findFoods(tokens), tokens), findQualifiers(tokens), tokens).filter(
+function analyzeSentences(tokens, foods = findFoods(tokens)) {
+  const matches = applyQualifiers(removeNegatedFoods(foods, tokens), findQualifiers(tokens), tokens).filter(
     match => !isIgnoredInSentence(match, tokens) && isUsedAsFood(match, tokens),
   )
   return { tokens, matches }
@@ -77,7 +79,10 @@ function maskWords(tokens, words) {
 /** Analyzes a title or step, leaving out `dishWords` and the matches that `isListed` accepts. */
 function analyzeText(text, dishWords, isListed) {
   const tokens = maskWords(tokenizeText(text), dishWords)
-  const matches = analyzeSentences(tokens).matches.filter(match => !isListed(match, tokens))
+  const foods = findFoods(tokens)
+  const isUnlisted = match => !isListed(match, tokens)
+  // Most steps name only listed foods, and need no further analysis.
+  const matches = foods.some(isUnlisted) ? analyzeSentences(tokens, foods).matches.filter(isUnlisted) : []
   return { text, tokens, matches }
 }
 

@@ -19,7 +19,7 @@ function isShortWordSubstitution(word, candidate) {
   return word.length < MIN_LONG_WORD_LENGTH && word.length === candidate.length && distance(word, candidate) === 1
 }
 
-/** Returns the nearest of `candidates` within `maxEditCount` edits of `word` and with its first letter, or undefined. */
+/** Returns the nearest of `candidates` that has the first letter of `word` and is within `maxEditCount` edits. */
 export function findIntendedWord(word, candidates, maxEditCount) {
   if (word.length < MIN_WORD_LENGTH) return undefined
   return candidates

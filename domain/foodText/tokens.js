@@ -4,7 +4,8 @@ import { getCatalogIndex } from './catalogIndex.js'
 
 const LETTERS = '[a-zA-Z0-9\\u00c0-\\u1fff\\u3040-\\ud7ff]+'
 const CLAUSE_SEPARATORS = '.,;:!?()+—–\n'
-const TOKEN_PATTERN = new RegExp(`\\d:\\d|${LETTERS}(?:['’]${LETTERS})*|[&/${CLAUSE_SEPARATORS}]`, 'g')
+/** A ratio ("1:1") and a comparison ("bacon-like") are one token each. */
+const TOKEN_PATTERN = new RegExp(`\\d:\\d|${LETTERS}(?:['’]${LETTERS})*(?:-like\\b)?|[&/${CLAUSE_SEPARATORS}]`, 'g')
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g
 const SPELLINGS = new Map(
   Object.entries(SPELLING_VARIANTS).flatMap(([spelling, variants]) => variants.map(variant => [variant, spelling])),
