@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper'
@@ -14,19 +14,14 @@ import { ServicesContext } from './app/context/ServicesContext.js'
 import { AppStore } from './app/store/AppStore.js'
 import { FONT_SOURCES } from './app/style/fontSources.js'
 import { PAPER_THEME } from './app/style/paperTheme.js'
+import { memoizeByRecord } from './domain/memoizeByRecord.js'
 
 SplashScreen.preventAutoHideAsync()
 
-/** `services` holds the backend client and the device adapters. See index.js. */
-export const App = observer(function App({ services }) {
-  const [appStore] = useState(() => new AppStore(services))
+const Root = observer(function Root({ appStore }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
   // After a font error the app opens in the system font.
   const isReady = (areFontsLoaded || Boolean(fontError)) && appStore.loadStatus !== 'loading'
-
-  useEffect(() => {
-    appStore.loadData()
-  }, [appStore])
 
   useEffect(() => {
     if (isReady) SplashScreen.hide()
@@ -38,7 +33,7 @@ export const App = observer(function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PaperThemeProvider theme={PAPER_THEME}>
-            <ServicesContext value={services}>
+            <ServicesContext value={appStore.services}>
               <AppStoreContext value={appStore}>
                 <MotionProvider>
                   <StatusBar style='light' />
@@ -52,3 +47,16 @@ export const App = observer(function App({ services }) {
     </GestureHandlerRootView>
   )
 })
+
+// Android remounts the app when it recreates the activity, as after a change of text size. A second store on the same
+// services would compete with the first for storage and notifications.
+const getAppStore = memoizeByRecord(services => {
+  const appStore = new AppStore(services)
+  appStore.loadData()
+  return appStore
+})
+
+/** `services` holds the backend client and the device adapters. See index.js. */
+export function App({ services }) {
+  return <Root appStore={getAppStore(services)} />
+}

@@ -15,10 +15,11 @@ const playlistsResponseSchema = z.object({
 
 const ERROR_CODES_BY_STATUS = { 400: 'bad-request', 404: 'not-found', 429: 'rate-limited' }
 
-function getErrorCode(axiosError) {
+function getErrorCode(axiosError, elapsedMs) {
   if (isCancel(axiosError)) return 'cancelled'
   if (axiosError.code === AxiosError.ECONNABORTED) return 'timeout'
-  if (!axiosError.response) return 'network'
+  // Android reports a timeout as a network error.
+  if (!axiosError.response) return elapsedMs >= axiosError.config?.timeout ? 'timeout' : 'network'
   return ERROR_CODES_BY_STATUS[axiosError.response.status] ?? 'server'
 }
 
@@ -57,8 +58,9 @@ export class BackendClient {
 
   async #sendRequest(config, responseSchema) {
     if (!this.isConfigured) throw new BackendError('unconfigured')
+    const startTime = Date.now()
     const response = await this.#httpClient.request({ timeout: LOOKUP_TIMEOUT_MS, ...config }).catch(error => {
-      throw new BackendError(getErrorCode(error), { cause: error })
+      throw new BackendError(getErrorCode(error, Date.now() - startTime), { cause: error })
     })
     // A captive portal answers 200 with HTML, which fails here.
     const result = responseSchema.safeParse(response.data)

@@ -13,10 +13,11 @@ function limitRequest(request) {
   }
 }
 
-async function fetchBatch(backendClient, request, options) {
+async function fetchBatch(backendClient, request, { signal, savedTitles }) {
   try {
-    const candidates = await backendClient.requestRecipes(limitRequest(request), options)
-    return { ...selectSuggestions(candidates, request), failureCode: null }
+    const candidates = await backendClient.requestRecipes(limitRequest(request), { signal })
+    const avoidTitles = [...request.avoidTitles, ...savedTitles]
+    return { ...selectSuggestions(candidates, { ...request, avoidTitles }), failureCode: null }
   } catch (error) {
     if (!(error instanceof BackendError)) throw error
     return { recipes: [], exclusions: [], failureCode: error.code }
@@ -27,6 +28,7 @@ async function fetchBatch(backendClient, request, options) {
  * Requests a deck and filters it against the whole of `request`. If fewer than `MIN_DECK_SIZE` recipes remain, it
  * requests once more and merges the two.
  *
+ * @param options.savedTitles The cookbook's titles. They are filtered out here, and never sent.
  * @returns `{ recipes, exclusions, failureCode }`, where `failureCode` is a `BackendError` code or `null`.
  */
 export async function fetchSuggestions(backendClient, request, options) {

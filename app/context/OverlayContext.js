@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper'
 
 const OverlayActionsContext = createContext(null)
 
-/** A ref to the focused screen. On Android a blur must name the view that it blurs. */
+/** A ref to the focused main tab, or `null`. On Android a blur must name the view that it blurs. */
 export const BlurTargetContext = createContext(null)
 
 /** Hosts the sheets above `children`, and hides `children` from screen readers while a sheet is open. */

@@ -1,11 +1,14 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs'
 import { use } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { AppText } from '../components/core/AppText.js'
 import { BlurFill } from '../components/core/BlurFill.js'
 import { Icon } from '../components/core/Icon.js'
 import { PressableScale } from '../components/core/PressableScale.js'
 import { theme } from '../style/theme.js'
+
+/** iOS has no trait for the 'tab' role, and would read a tab as plain text. */
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' })
 
 /** The options of a tab navigator that uses `FloatingTabBar`. */
 export const TAB_SCREEN_OPTIONS = { headerShown: false }
@@ -36,7 +39,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets, accent,
           return (
             <PressableScale
               key={route.key}
-              role='tab'
+              role={TAB_ROLE}
               aria-label={route.name}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

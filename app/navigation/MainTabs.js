@@ -10,6 +10,7 @@ import { ShoppingListScreen } from '../screens/ShoppingListScreen.js'
 import { getMoodColor, theme } from '../style/theme.js'
 import { FloatingTabBar, TAB_SCREEN_OPTIONS } from './FloatingTabBar.js'
 import { TABS } from './routeNames.js'
+import { TabBlurTarget } from './TabBlurTarget.js'
 
 const Tab = createBottomTabNavigator()
 
@@ -26,7 +27,11 @@ const MainTabBar = observer(function MainTabBar(tabBarProps) {
 
 export function MainTabs() {
   return (
-    <Tab.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={tabBarProps => <MainTabBar {...tabBarProps} />}>
+    <Tab.Navigator
+      screenOptions={TAB_SCREEN_OPTIONS}
+      screenLayout={({ children }) => <TabBlurTarget>{children}</TabBlurTarget>}
+      tabBar={tabBarProps => <MainTabBar {...tabBarProps} />}
+    >
       <Tab.Screen name={TABS.mood} component={MoodPickerScreen} options={{ iconName: 'emoticon-outline' }} />
       <Tab.Screen
         name={TABS.cookbook}

@@ -12,7 +12,7 @@ export const ROUTES = {
   recipeEditor: 'RecipeEditor',
   pasteRecipe: 'PasteRecipe',
   importRecipes: 'ImportRecipes',
-  /** Params: `{ recipeId }`. */
+  /** Params: `{ recipeId }`, and optionally `screen`, a value of `COOKING_TABS`. */
   cooking: 'Cooking',
   /** Params: `{ cookLogId }`. */
   cookingFinished: 'CookingFinished',

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { MOODS } from '../../domain/enums.js'
-import { isSensitiveNote } from '../../domain/sensitiveNote.js'
 import { ActionButton } from '../components/core/ActionButton.js'
 import { AppText } from '../components/core/AppText.js'
 import { DisplayTitle } from '../components/core/DisplayTitle.js'
@@ -26,7 +25,7 @@ export const MoodPickerScreen = observer(function MoodPickerScreen({ navigation 
   const { choices } = moodPickerStore
   const { mood } = choices
   const accent = getMoodColor(mood)
-  const sassLevel = isSensitiveNote(choices.note) ? 'off' : preferencesStore.preferences.sass
+  const sassLevel = moodPickerStore.isNoteSensitive ? 'off' : preferencesStore.preferences.sass
 
   const updateChoices = changes => moodPickerStore.updateChoices(changes)
 

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Screen } from '../components/core/Screen.js'
 import { ScreenHeader } from '../components/core/ScreenHeader.js'
+import { SupportCard } from '../components/mood/SupportCard.js'
 import { PickCard } from '../components/picks/PickCard.js'
 import { PickMoodRow } from '../components/picks/PickMoodRow.js'
 import { NothingToPick, PicksFinished } from '../components/picks/PickStates.js'
@@ -11,9 +12,10 @@ import { formatPickSource } from '../messages/picks.js'
 import { getMoodColor, theme } from '../style/theme.js'
 
 export const PickForMeScreen = observer(function PickForMeScreen({ route }) {
-  const { cookbookStore } = useAppStore()
+  const { cookbookStore, moodPickerStore } = useAppStore()
   const [mood, setMood] = useState(route.params?.mood ?? null)
   const [skippedIds, setSkippedIds] = useState([])
+  const [isSupportCardOpen, setIsSupportCardOpen] = useState(moodPickerStore.isNoteSensitive)
 
   function restartPicks(newMood) {
     setMood(newMood)
@@ -39,6 +41,7 @@ export const PickForMeScreen = observer(function PickForMeScreen({ route }) {
       ) : (
         <PicksFinished mood={mood} onRestart={() => restartPicks(mood)} />
       )}
+      <SupportCard isOpen={isSupportCardOpen} onClose={() => setIsSupportCardOpen(false)} />
     </Screen>
   )
 })

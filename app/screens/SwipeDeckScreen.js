@@ -5,9 +5,10 @@ import { IconButton } from '../components/core/IconButton.js'
 import { Screen } from '../components/core/Screen.js'
 import { ScreenHeader } from '../components/core/ScreenHeader.js'
 import { DeckCards } from '../components/deck/DeckCards.js'
-import { ExclusionNotice, SupportCard } from '../components/deck/DeckNotices.js'
 import { DeckFailed, DeckFinished, DeckRequesting } from '../components/deck/DeckStates.js'
+import { ExclusionNotice } from '../components/deck/ExclusionNotice.js'
 import { LikedTray } from '../components/deck/LikedTray.js'
+import { SupportCard } from '../components/mood/SupportCard.js'
 import { VibeTunesButton } from '../components/music/VibeTunesButton.js'
 import { useAppStore } from '../context/AppStoreContext.js'
 import { useGoBackWhen } from '../hooks/useGoBackWhen.js'
@@ -47,7 +48,7 @@ export const SwipeDeckScreen = observer(function SwipeDeckScreen() {
       <ExclusionNotice />
       <PhaseComponent mood={mood} />
       <LikedTray isOpen={isTrayOpen} onClose={() => setIsTrayOpen(false)} />
-      <SupportCard />
+      <SupportCard isOpen={deckStore.isSupportCardVisible} onClose={() => deckStore.dismissSupportCard()} />
     </Screen>
   )
 })

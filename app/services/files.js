@@ -1,8 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 
 const EXPORT_DIRECTORY = 'Exports'
 // The others are where expo-camera, expo-image-manipulator, expo-image-picker and expo-document-picker write.
 const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker']
+
+const READ_CHUNK_BYTES = 8 * 1024 * 1024
 
 function deleteEntry(fileOrDirectory) {
   if (fileOrDirectory.exists) fileOrDirectory.delete()
@@ -12,6 +14,20 @@ function createEmptyFile(...pathSegments) {
   const file = new File(...pathSegments)
   file.create({ intermediates: true, overwrite: true })
   return file
+}
+
+/** Reads in chunks, because `File.bytes` holds the whole file in Android's Java heap, which a large backup exceeds. */
+async function readFile(uri) {
+  const handle = new File(uri).open(FileMode.ReadOnly)
+  try {
+    const bytes = new Uint8Array(handle.size)
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset)
+    }
+    return bytes
+  } finally {
+    handle.close()
+  }
 }
 
 /** A document is permanent and has a `path` relative to the document directory. Any other file has a `uri`. */
@@ -26,7 +42,7 @@ export const files = {
   createTemporaryFile: fileName => createEmptyFile(Paths.cache, EXPORT_DIRECTORY, fileName).uri,
   /** `content` is a string or a `Uint8Array`. */
   appendToFile: (uri, content) => new File(uri).write(content, { append: true }),
-  readFile: uri => new File(uri).bytes(),
+  readFile,
   deleteFile: uri => deleteEntry(new File(uri)),
   deleteTemporaryFiles: () => TEMPORARY_DIRECTORIES.forEach(name => deleteEntry(new Directory(Paths.cache, name))),
 

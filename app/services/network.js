@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network'
+import { AppState } from 'react-native'
 
 export const network = {
   /** Calls `listener(isOnline)` with the current state and after each change. */
@@ -7,5 +8,7 @@ export const network = {
     const reportState = state => listener(state.isConnected !== false)
     getNetworkStateAsync().then(reportState)
     addNetworkStateListener(reportState)
+    // Android reports no network while it blocks a background app, and sends no event when that ends.
+    AppState.addEventListener('change', state => state === 'active' && getNetworkStateAsync().then(reportState))
   },
 }

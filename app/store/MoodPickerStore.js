@@ -1,4 +1,5 @@
-import { action, makeObservable, observableRef } from 'mobx'
+import { action, computed, makeObservable, observableRef } from 'mobx'
+import { isSensitiveNote } from '../../domain/sensitiveNote.js'
 
 const INITIAL_CHOICES = { mood: 'calm', intensity: 3, note: '', usePantry: false }
 
@@ -7,7 +8,11 @@ export class MoodPickerStore {
   choices = INITIAL_CHOICES
 
   constructor() {
-    makeObservable(this, { choices: observableRef, updateChoices: action })
+    makeObservable(this, { choices: observableRef, isNoteSensitive: computed, updateChoices: action })
+  }
+
+  get isNoteSensitive() {
+    return isSensitiveNote(this.choices.note)
   }
 
   updateChoices(changes) {

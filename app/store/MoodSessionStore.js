@@ -13,14 +13,18 @@ export class MoodSessionStore {
   #database
   #services
   #preferencesStore
+  #recipeStore
   #pantryStore
+  #moodPickerStore
   #abortController = null
 
-  constructor({ database, services, preferencesStore, pantryStore }) {
+  constructor({ database, services, preferencesStore, recipeStore, pantryStore, moodPickerStore }) {
     this.#database = database
     this.#services = services
     this.#preferencesStore = preferencesStore
+    this.#recipeStore = recipeStore
     this.#pantryStore = pantryStore
+    this.#moodPickerStore = moodPickerStore
     makeObservable(this, {
       failureCode: observable,
       session: computed,
@@ -47,9 +51,9 @@ export class MoodSessionStore {
     return this.recipes.filter(isKeptRecipe)
   }
 
-  /** The sass setting, or 'off' while the note of `session` is sensitive. */
+  /** The sass setting, or 'off' while the note of `session`, or the one on Mood Picker, is sensitive. */
   get sassLevel() {
-    return this.#getSessionSassLevel(this.session)
+    return this.#moodPickerStore.isNoteSensitive ? 'off' : this.#getSessionSassLevel(this.session)
   }
 
   /** Like `sassLevel`, and also 'off' for a recipe that came from an earlier session with a sensitive note. */
@@ -86,6 +90,7 @@ export class MoodSessionStore {
       id: this.#services.createId(),
       status: 'requesting',
       recipeIds: [],
+      seenTitles: [],
       exclusions: [],
       isSupportCardDismissed: false,
       createdAt: this.#createSessionTimestamp(),
@@ -102,7 +107,8 @@ export class MoodSessionStore {
     this.updateSession({ status: 'requesting' })
 
     const request = this.#buildRequest()
-    const result = await fetchSuggestions(this.#services.backendClient, request, { signal })
+    const savedTitles = this.#recipeStore.savedRecipes.map(recipe => recipe.title)
+    const result = await fetchSuggestions(this.#services.backendClient, request, { signal, savedTitles })
     if (signal.aborted) return
     this.#abortController = null
     runInAction(() => this.#storeSuggestions(result, request.sass))
@@ -152,10 +158,9 @@ export class MoodSessionStore {
   }
 
   #buildRequest() {
-    const { mood, intensity, note, exclusions } = this.session
+    const { mood, intensity, note, seenTitles } = this.session
     const { diets, allergies, skill } = this.#preferencesStore.preferences
     const { recipeHistory, pantryNames } = this.rankingContext
-    const seenTitles = [...exclusions, ...this.recipes].map(({ title }) => title).reverse()
     return {
       mood,
       intensity,
@@ -184,10 +189,12 @@ export class MoodSessionStore {
         createdAt,
       }),
     )
+    const receivedTitles = [...recipes, ...exclusions].map(({ title }) => title)
     this.failureCode = failureCode
     this.updateSession({
       status: recipes.length > 0 ? 'ready' : 'failed',
       recipeIds: [...session.recipeIds, ...rankedRecipes.map(recipe => recipe.id)],
+      seenTitles: [...receivedTitles, ...session.seenTitles],
       exclusions: [...session.exclusions, ...exclusions],
     })
   }

@@ -11,8 +11,10 @@ export const moodSessionSchema = z.object({
   status: z.enum(['requesting', 'ready', 'failed']),
   /** Every card of the session, in deck order. */
   recipeIds: z.array(idSchema),
+  /** The title of every card and exclusion, newest first. It outlives a deleted recipe. */
+  seenTitles: z.array(titleSchema),
   /** Suggestions that were dropped on arrival, each with its first conflict. */
-  exclusions: z.array(z.object({ title: titleSchema, food: z.string(), restriction: z.string() })),
+  exclusions: z.array(z.object({ food: z.string(), restriction: z.string() })),
   isSupportCardDismissed: z.boolean(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

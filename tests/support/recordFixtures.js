@@ -24,6 +24,7 @@ export function buildDeckSeed(recipes, sessionOverrides) {
     usePantry: false,
     status: 'ready',
     recipeIds: recipes.map(recipe => recipe.id),
+    seenTitles: recipes.map(recipe => recipe.title),
     exclusions: [],
     isSupportCardDismissed: false,
     createdAt: timestamp,

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { App } from '../../App.js'
+import { TAB_ROLE } from '../../app/navigation/FloatingTabBar.js'
 import { Pager } from '../../app/services/Pager.js'
 import { createSeededServices } from './launchAppStore.js'
 
@@ -20,7 +21,7 @@ export async function renderApp(services = createSeededServices()) {
 
 /** Presses the control with the accessible `name`, and waits for the animations that it starts. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
+  fireEvent.press(screen.getByRole(role === 'tab' ? TAB_ROLE : role, { name }))
   await advanceTime(ANIMATION_SETTLE_MS)
 }
 

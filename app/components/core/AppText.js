@@ -14,6 +14,7 @@ export function AppText({ variant = 'body', color, isMuted, isBold, isCentered, 
         { color: color ?? defaultColor },
         isBold && styles.bold,
         isCentered && styles.centered,
+        textProps.numberOfLines > 0 && styles.lineLimited,
         style,
       ]}
       {...textProps}
@@ -24,5 +25,7 @@ export function AppText({ variant = 'body', color, isMuted, isBold, isCentered, 
 const styles = StyleSheet.create({
   ...theme.typography,
   bold: { fontFamily: theme.fonts.bodyBold },
+  // A line limit clips glyphs that overhang the line box, such as the serif font's descenders.
+  lineLimited: { margin: -3, padding: 3 },
   centered: { textAlign: 'center' },
 })

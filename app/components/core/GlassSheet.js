@@ -10,9 +10,12 @@ import { useIsScreenFocused } from '../../hooks/useIsScreenFocused.js'
 import { theme } from '../../style/theme.js'
 import { AppText } from './AppText.js'
 import { BlurFill } from './BlurFill.js'
+import { IconButton } from './IconButton.js'
 import { IsInSheetContext } from './TextField.js'
 
 const CLOSE_DURATION_MS = 220
+/** Long enough for the spring that follows a drag to leave the screen. */
+const UNMOUNT_DELAY_MS = 600
 
 function SheetBackdrop(props) {
   return (
@@ -21,8 +24,9 @@ function SheetBackdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel='Close'
-      accessibilityHint={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   )
 }
@@ -61,6 +65,7 @@ function MountedSheet({ isOpen, onClose, title, remark, children }) {
   return (
     <View
       aria-hidden={!isOpen}
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
     >
@@ -77,6 +82,8 @@ function MountedSheet({ isOpen, onClose, title, remark, children }) {
         enablePanDownToClose
         keyboardBlurBehavior='restore'
         topInset={insets.top + theme.sizes.touchTarget}
+        // `onClose` alone comes only after the spring has settled, and the backdrop takes touches until then.
+        onAnimate={(fromIndex, toIndex) => isOpen && toIndex === -1 && onClose()}
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
@@ -85,11 +92,18 @@ function MountedSheet({ isOpen, onClose, title, remark, children }) {
             aria-label={title}
             style={[styles.content, { paddingBottom: Math.max(insets.bottom, theme.spacing.lg) }]}
           >
-            <View>
+            <View style={styles.titles}>
               <AppText role='heading' variant='title'>
                 {title}
               </AppText>
               {Boolean(remark) && <AppText variant='quote'>{remark}</AppText>}
+              <IconButton
+                label='Close sheet'
+                icon='close'
+                variant='plain'
+                onPress={onClose}
+                style={styles.closeButton}
+              />
             </View>
             <IsInSheetContext value={true}>{children}</IsInSheetContext>
           </View>
@@ -119,7 +133,7 @@ export function GlassSheet({ isOpen: isRequested, ...sheetProps }) {
     if (!isMounted) return
     Keyboard.dismiss()
     if (isOpen) return
-    const timeoutId = setTimeout(() => setState(state => ({ ...state, isMounted: false })), CLOSE_DURATION_MS)
+    const timeoutId = setTimeout(() => setState(state => ({ ...state, isMounted: false })), UNMOUNT_DELAY_MS)
     return () => clearTimeout(timeoutId)
   }, [isMounted, isOpen])
 
@@ -144,7 +158,14 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     pointerEvents: 'none',
   },
-  handleArea: { alignItems: 'center', paddingVertical: theme.spacing.md },
+  handleArea: { alignItems: 'center', paddingTop: theme.spacing.md, paddingBottom: theme.spacing.xs },
   handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: theme.colors.outline },
+  titles: {
+    justifyContent: 'center',
+    minHeight: theme.sizes.touchTarget,
+    marginBottom: -theme.spacing.xs,
+    paddingRight: theme.spacing.xxl,
+  },
+  closeButton: { position: 'absolute', top: 0, right: -theme.spacing.md },
   content: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
 })

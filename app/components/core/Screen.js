@@ -1,12 +1,8 @@
-import { BlurTargetView } from 'expo-blur'
-import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AccentContext } from '../../context/AccentContext.js'
-import { useOverlayActions } from '../../context/OverlayContext.js'
 import { useBottomInset } from '../../hooks/useBottomInset.js'
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused.js'
 import { theme } from '../../style/theme.js'
 import { Backdrop } from './Backdrop.js'
 
@@ -25,20 +21,12 @@ export function ScreenContent({ isEdgeToEdge, children }) {
  * beneath the tab bar, and its list adds `useBottomInset()` as padding.
  */
 export function Screen({ accent = theme.colors.primary, isEdgeToEdge, children }) {
-  const isFocused = useIsScreenFocused()
-  const { setBlurTarget } = useOverlayActions()
-  const blurTargetRef = useRef(null)
-
-  useEffect(() => {
-    if (isFocused) setBlurTarget(blurTargetRef)
-  }, [isFocused, setBlurTarget])
-
   return (
     <AccentContext value={accent}>
-      <BlurTargetView ref={blurTargetRef} style={styles.screen}>
+      <View style={styles.screen}>
         <Backdrop accent={accent} />
         <ScreenContent isEdgeToEdge={isEdgeToEdge}>{children}</ScreenContent>
-      </BlurTargetView>
+      </View>
     </AccentContext>
   )
 }

@@ -11,7 +11,7 @@ export const HEADER_HEIGHT = theme.spacing.sm + theme.sizes.touchTarget + theme.
 export function TabHeader({ title, children }) {
   return (
     <View style={styles.header}>
-      <DisplayTitle numberOfLines={1} adjustsFontSizeToFit style={[styles.titles, styles.tabTitle]}>
+      <DisplayTitle numberOfLines={1} adjustsFontSizeToFit style={styles.titles}>
         {title}
       </DisplayTitle>
       {children}
@@ -20,11 +20,11 @@ export function TabHeader({ title, children }) {
 }
 
 /** The header of a pushed screen, with a button that goes back. `children` are the buttons on the right. */
-export function ScreenHeader({ title, subtitle, backIcon = 'arrow-left', backLabel = 'Back', onBack, children }) {
+export function ScreenHeader({ title, subtitle, backIcon = 'arrow-left', backLabel = 'Back', children }) {
   const navigation = useNavigation()
   return (
     <View style={styles.header}>
-      <IconButton label={backLabel} icon={backIcon} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton label={backLabel} icon={backIcon} onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
         {Boolean(title) && (
           <AppText role='heading' variant='subtitle' numberOfLines={2}>
@@ -53,6 +53,4 @@ const styles = StyleSheet.create({
     paddingBottom: theme.spacing.md,
   },
   titles: { flex: 1 },
-  // A line limit clips the descenders of the serif font without this padding.
-  tabTitle: { marginLeft: -theme.spacing.xs, paddingLeft: theme.spacing.xs, paddingVertical: 3 },
 })

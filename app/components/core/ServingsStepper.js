@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { MAX_SERVINGS } from '../../../domain/limits.js'
 import { useServices } from '../../context/ServicesContext.js'
 import { theme } from '../../style/theme.js'
@@ -10,13 +10,14 @@ export function ServingsStepper({ servings, onChange }) {
 
   function changeServings(difference) {
     haptics.playSelection()
+    AccessibilityInfo.announceForAccessibility(`Serves ${servings + difference}`)
     onChange(servings + difference)
   }
 
   return (
     <View style={styles.stepper}>
       <IconButton label='Fewer servings' icon='minus' disabled={servings <= 1} onPress={() => changeServings(-1)} />
-      <AppText isBold isCentered aria-live='polite' style={styles.value}>
+      <AppText isBold isCentered style={styles.value}>
         Serves {servings}
       </AppText>
       <IconButton

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { createContext, use, useState } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Platform, StyleSheet, TextInput, View } from 'react-native'
 import { useAccent } from '../../context/AccentContext.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js'
 import { theme } from '../../style/theme.js'
@@ -67,6 +67,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.textMuted}
           cursorColor={accent}
+          // On Android this would also be the opaque highlight behind selected text.
+          selectionColor={Platform.select({ ios: accent })}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}

@@ -43,7 +43,7 @@ export function CardFace({ isTop, isVisible, flipDirection, flipHint, swipeProgr
             role='button'
             tabIndex={isTop && isVisible ? 0 : -1}
             accessibilityHint={flipHint}
-            accessibilityActions={[{ name: 'activate' }]}
+            accessibilityActions={[{ name: 'activate', label: 'Flip card' }]}
             onAccessibilityAction={onFlip}
             collapsable={false}
             style={[styles.grow, styles.content]}

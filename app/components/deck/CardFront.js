@@ -31,9 +31,7 @@ export function CardFront({ recipe, mood, reason, ringOverlay }) {
             {formatRankingReason(reason)}
           </Footnote>
         )}
-        <DisplayTitle numberOfLines={maxLineCount} style={styles.title}>
-          {recipe.title}
-        </DisplayTitle>
+        <DisplayTitle numberOfLines={maxLineCount}>{recipe.title}</DisplayTitle>
         <RecipeTeaser recipe={recipe} numberOfLines={maxLineCount} />
         <ChipGroup style={styles.facts}>
           <RecipeFactChips recipe={recipe} />
@@ -47,7 +45,5 @@ const styles = StyleSheet.create({
   tags: { justifyContent: 'space-between', gap: theme.spacing.xs },
   cover: { minHeight: 80 },
   texts: { gap: 2 },
-  // A line limit clips the descenders of the serif font without this padding.
-  title: { paddingBottom: 2 },
   facts: { gap: 6, marginTop: theme.spacing.sm },
 })

@@ -23,7 +23,7 @@ export const IngredientRow = observer(function IngredientRow({ ingredient, scale
         )}
       </View>
       {pantryStore.hasIngredient(ingredient.name) && (
-        <View role='img' aria-label='In your pantry'>
+        <View role='img' aria-label='In your pantry' collapsable={false}>
           <Icon name='check-circle' size={16} color={theme.colors.success} />
         </View>
       )}

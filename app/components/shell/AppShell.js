@@ -10,6 +10,7 @@ import { NAVIGATION_THEME } from '../../style/navigationTheme.js'
 import { theme } from '../../style/theme.js'
 import { HEADER_HEIGHT } from '../core/ScreenHeader.js'
 import { TimerOverlay } from '../timers/TimerOverlay.js'
+import { useTimerAlarm } from '../timers/useTimerAlarm.js'
 import { AppSnackbar } from './AppSnackbar.js'
 import { RecoveryView } from './RecoveryView.js'
 import { StorageNotice } from './StorageNotice.js'
@@ -25,6 +26,12 @@ function RenderErrorView({ resetErrorBoundary }) {
     />
   )
 }
+
+/** It is outside the error boundary, so that a timer still rings on the recovery screen. */
+const TimerAlarm = observer(function TimerAlarm() {
+  useTimerAlarm()
+  return null
+})
 
 /** Shows the navigator with the overlays that belong to no screen, or the reason why the data did not load. */
 export const AppShell = observer(function AppShell() {
@@ -52,18 +59,21 @@ export const AppShell = observer(function AppShell() {
     )
   }
   return (
-    <ErrorBoundary FallbackComponent={RenderErrorView}>
-      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-        <OverlayProvider>
-          <RootNavigator />
-        </OverlayProvider>
-        <View style={[styles.notices, { top: insets.top + HEADER_HEIGHT }]}>
-          <StorageNotice />
-        </View>
-        <TimerOverlay />
-        <AppSnackbar />
-      </NavigationContainer>
-    </ErrorBoundary>
+    <>
+      <TimerAlarm />
+      <ErrorBoundary FallbackComponent={RenderErrorView}>
+        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+          <OverlayProvider>
+            <RootNavigator />
+          </OverlayProvider>
+          <View style={[styles.notices, { top: insets.top + HEADER_HEIGHT }]}>
+            <StorageNotice />
+          </View>
+          <TimerOverlay />
+          <AppSnackbar />
+        </NavigationContainer>
+      </ErrorBoundary>
+    </>
   )
 })
 

@@ -7,11 +7,10 @@ import { FloatingTimer } from './FloatingTimer.js'
 import { TimerBanner } from './TimerBanner.js'
 import { useOpenTimerStep } from './useOpenTimerStep.js'
 import { useRootRouteName } from './useRootRouteName.js'
-import { useTimerAlarm } from './useTimerAlarm.js'
 
 const ROUTES_WITH_OWN_TIMERS = [ROUTES.mainTabs, ROUTES.cooking]
 
-/** The parts of timers that belong to no screen: the alarm, its banner, notification taps and the floating timer. */
+/** The parts of timers that belong to no screen: the alarm's banner, notification taps and the floating timer. */
 export const TimerOverlay = observer(function TimerOverlay() {
   const { recipeStore, timerStore } = useAppStore()
   const { notifications } = useServices()
@@ -20,7 +19,6 @@ export const TimerOverlay = observer(function TimerOverlay() {
   const isNavigatorReady = routeName !== undefined
   const [alertingTimer, ...queuedTimers] = timerStore.alertingTimers
   const [nextTimer, ...otherTimers] = timerStore.activeTimers
-  useTimerAlarm()
 
   useEffect(() => {
     if (isNavigatorReady) return notifications.watchTaps(openTimerStep)

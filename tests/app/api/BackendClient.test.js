@@ -72,6 +72,17 @@ test.each([
   expect(request.mock.lastCall[0].timeout).toBe(timeout)
 })
 
+test('a network error at the timeout, as Android reports it, rejects with code timeout', async () => {
+  jest.spyOn(Axios.prototype, 'request').mockImplementation(async config => {
+    const timeoutTime = Date.now() + config.timeout
+    jest.spyOn(Date, 'now').mockReturnValue(timeoutTime)
+    throw new AxiosError('', AxiosError.ERR_NETWORK, config)
+  })
+  const client = await startClient(() => {})
+
+  await expect(client.requestRecipes(REQUEST)).rejects.toMatchObject({ code: 'timeout' })
+})
+
 test('getProductName keeps scanned text within one path segment', async () => {
   const client = await startClient((request, response) => response.end(JSON.stringify({ name: request.url })))
 

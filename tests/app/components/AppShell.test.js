@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
+import { App } from '../../../App.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
-import { pressControl, renderApp } from '../../support/renderApp.js'
+import { advanceTime, pressControl, renderApp } from '../../support/renderApp.js'
 import { readStoredRecords } from '../../support/storageFixtures.js'
 
 describe('storage notices', () => {
@@ -29,6 +30,18 @@ describe('storage notices', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
+})
+
+test('a remount on the same services reuses the loaded store', async () => {
+  const services = createSeededServices()
+  const getAllKeys = jest.spyOn(services.storage, 'getAllKeys')
+  render(<App key='first' services={services} />)
+  await advanceTime(0)
+
+  screen.rerender(<App key='second' services={services} />)
+  await advanceTime(0)
+
+  expect(getAllKeys).toHaveBeenCalledTimes(1)
 })
 
 test('a render error shows a recovery screen, after which the data is intact', async () => {

@@ -92,6 +92,15 @@ describe('the response', () => {
     expect(getTitles(store.recipes)).toEqual(['Naan', 'Pita', 'Lavash'])
   })
 
+  test('loses a title that is already in the cookbook', async () => {
+    const { store, requestRecipes } = await setUpStore({ recipes: buildRecipes('Roti') })
+    requestRecipes.mockResolvedValue(buildRecipes('Roti', 'Naan', 'Pita', 'Lavash'))
+
+    await store.startSession(CHOICES)
+
+    expect(getTitles(store.recipes)).toEqual(['Naan', 'Pita', 'Lavash'])
+  })
+
   test('is merged with one retry when fewer than 3 recipes remain', async () => {
     const { store, requestRecipes } = await setUpStore()
     requestRecipes.mockResolvedValueOnce(buildRecipes('Roti')).mockResolvedValueOnce(buildRecipes('Roti', 'Naan'))
@@ -167,6 +176,14 @@ test.each(['timeout', 'network', 'server', 'invalid-response'])(
   },
 )
 
+test('a sensitive note on Mood Picker turns sass off without a session', async () => {
+  const { appStore, store } = await setUpStore({ preferences: { sass: 'spicy' } })
+
+  appStore.moodPickerStore.updateChoices({ note: 'I want to hurt myself' })
+
+  expect(store.sassLevel).toBe('off')
+})
+
 test('a session left requesting is failed on the next launch', async () => {
   const { appStore, store, requestRecipes } = await setUpStore()
   requestRecipes.mockReturnValue(new Promise(() => {}))
@@ -186,6 +203,17 @@ describe('requestRecipes for more like these', () => {
     await store.requestRecipes()
 
     expect(getLastRequest().likedTitles).toEqual([store.recipes[0].title])
+  })
+
+  test('avoids the title of a card that was deleted', async () => {
+    const { appStore, store, getLastRequest } = await setUpStore()
+    await store.startSession(CHOICES)
+    const [{ id, title }] = store.recipes
+    appStore.deleteRecipe(id)
+
+    await store.requestRecipes()
+
+    expect(getLastRequest().avoidTitles).toContain(title)
   })
 
   test('adds only unseen cards to the same session', async () => {

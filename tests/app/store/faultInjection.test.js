@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { COLLECTION_FORMATS } from '../../../app/store/persistence/format.js'
 import { createFakeStorage } from '../../../dev/fakes/createFakeStorage.js'
 import { MAX_RUNNING_TIMER_COUNT } from '../../../domain/limits.js'

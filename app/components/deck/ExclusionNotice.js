@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AccentContext } from '../../context/AccentContext.js'
 import { useAppStore } from '../../context/AppStoreContext.js'
-import { useOpenLink } from '../../hooks/useOpenLink.js'
 import { formatConflicts, formatRestriction } from '../../messages/conflicts.js'
 import { formatCount, formatList } from '../../messages/formatting.js'
 import { theme } from '../../style/theme.js'
@@ -12,9 +10,6 @@ import { AppText } from '../core/AppText.js'
 import { Chip } from '../core/Chip.js'
 import { Footnote } from '../core/Footnote.js'
 import { GlassSheet } from '../core/GlassSheet.js'
-import { Illustration } from '../core/Illustration.js'
-
-const HELPLINE_URL = 'https://findahelpline.com'
 
 /** Says how many recipes the user's restrictions removed from the deck, and why. */
 export const ExclusionNotice = observer(function ExclusionNotice() {
@@ -40,32 +35,6 @@ export const ExclusionNotice = observer(function ExclusionNotice() {
   )
 })
 
-/** Offers a helpline when the session's note speaks of self-harm or an eating disorder. The deck loads behind it. */
-export const SupportCard = observer(function SupportCard() {
-  const { deckStore } = useAppStore()
-  const openLink = useOpenLink()
-  const dismissCard = () => deckStore.dismissSupportCard()
-
-  return (
-    <AccentContext value={theme.moodColors.calm}>
-      <GlassSheet isOpen={deckStore.isSupportCardVisible} title='That sounds like a lot to carry' onClose={dismissCard}>
-        <View style={styles.supportMessage}>
-          <Illustration name='heart' size={48} />
-          <AppText style={styles.supportText}>
-            You don’t have to deal with it alone. You can find someone to talk to, free and in confidence, at
-            findahelpline.com.
-          </AppText>
-        </View>
-        <AppText isMuted>Your recipes will be right here.</AppText>
-        <ActionButton role='link' label='Find a helpline' icon='open-in-new' onPress={() => openLink(HELPLINE_URL)} />
-        <ActionButton label='Show me the food' variant='secondary' onPress={dismissCard} />
-      </GlassSheet>
-    </AccentContext>
-  )
-})
-
 const styles = StyleSheet.create({
   exclusions: { alignItems: 'center', paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
-  supportMessage: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  supportText: { flex: 1 },
 })
