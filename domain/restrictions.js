@@ -31,7 +31,6 @@ function getFoodText({ text, tokens, isIngredientName }, { startIndex, endIndex 
 function findExcludedFoods(passages, { isExcluded, typedPhrases }) {
   const foods = []
   for (const passage of passages) {
-    if (passage.matches.length === 0 && typedPhrases.size === 0) continue
     const ranges = passage.matches.filter(isExcluded)
     if (typedPhrases.size > 0) ranges.push(...selectLongestRanges(findPhrases(passage.tokens, typedPhrases)))
     if (ranges.length > 0) foods.push(...ranges.map(range => getFoodText(passage, range)))
@@ -58,7 +57,8 @@ function findRestrictionConflicts(passages, restriction) {
 export function findConflicts(recipe, { allergies, diets }) {
   const restrictions = getRestrictions(allergies, diets)
   if (restrictions.length === 0) return []
-  const passages = analyzeRecipe(recipe)
+  const hasTypedPhrases = restrictions.some(({ typedPhrases }) => typedPhrases.size > 0)
+  const passages = analyzeRecipe(recipe).filter(({ matches }) => hasTypedPhrases || matches.length > 0)
   return restrictions.flatMap(restriction => findRestrictionConflicts(passages, restriction))
 }
 

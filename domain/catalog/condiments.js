@@ -69,7 +69,11 @@ export const CONDIMENTS = {
     },
     { contains: ['dairy', 'egg', 'pork'], names: 'carbonara' },
     { contains: ['dairy', 'fish'], names: 'bagna cauda' },
-    { contains: ['dairy', 'tree-nut'], illustration: 'jar', names: 'pesto, korma, pasanda, tikka masala sauce' },
+    {
+      contains: ['dairy', 'tree-nut'],
+      illustration: 'jar',
+      names: 'pesto, korma, pasanda, tikka masala sauce = tikka sauce',
+    },
     { contains: ['tree-nut', 'wheat'], names: 'romesco, muhammara, tarator, picada, ajo blanco' },
     { contains: ['tree-nut', 'peanut', 'sesame', 'wheat'], names: 'mole' },
     { contains: ['peanut', 'sesame'], names: 'salsa macha' },

@@ -82,7 +82,12 @@ export const DAIRY_AND_EGGS = {
     { contains: ['dairy'], names: 'pudding, rice pudding' },
     { contains: ['dairy', 'slaughter-byproduct'], names: 'panna cotta' },
     {
-      names: 'rice milk, hemp milk, pea milk, plant milk, coconut yogurt = coconut milk yogurt, coconut whipped cream',
+      names: 'rice milk, hemp milk, pea milk, coconut yogurt = coconut milk yogurt, coconut whipped cream',
+    },
+    // An unspecified plant milk is most often almond or soy.
+    {
+      contains: ['tree-nut', 'soy'],
+      names: 'plant milk = plant based milk = non dairy milk = dairy free milk = vegan milk',
     },
     { contains: ['gluten'], names: 'oat milk = oatmilk = oat drink, oat cream' },
     {

@@ -1,4 +1,5 @@
 import { memoizeByText } from '../memoizeByText.js'
+import { UNIT_NAMES } from '../units.js'
 import { getFood, splitList } from './catalogIndex.js'
 import { findFoods, removeGroups } from './foodMatching.js'
 import { isUsedAsFood } from './homographs.js'
@@ -113,9 +114,19 @@ function analyzeTitle(title, dishWords, isListed) {
   return { text: title, tokens, matches: matches.map(applyTitleQualifiers) }
 }
 
+/** Returns the section titles and unknown units, which can be the only mention of a food: "Peanut sauce: 1 jar". */
+function listCaptions(ingredients) {
+  const captions = new Set()
+  for (const { sectionTitle, unit } of ingredients) {
+    if (sectionTitle) captions.add(sectionTitle)
+    if (unit && !UNIT_NAMES.includes(unit)) captions.add(unit)
+  }
+  return [...captions]
+}
+
 /**
- * Returns a `{ text, tokens, matches, isIngredientName }` passage for each ingredient name, ingredient note, title and
- * step of `recipe`. `matches` holds the foods that the passage adds to the recipe.
+ * Returns a `{ text, tokens, matches, isIngredientName }` passage for each ingredient name, ingredient note, title,
+ * caption and step of `recipe`. `matches` holds the foods that the passage adds to the recipe.
  */
 export function analyzeRecipe({ title = '', ingredients = [], steps = [] }) {
   const isListed = createShortReferencePredicate(ingredients.map(ingredient => ingredient.name))
@@ -134,5 +145,6 @@ export function analyzeRecipe({ title = '', ingredients = [], steps = [] }) {
       matches: matches.filter(match => !isResult(match, tokens)),
     }
   })
-  return [...ingredients.flatMap(analyzeIngredient), titlePassage, ...stepPassages]
+  const captionPassages = listCaptions(ingredients).map(text => analyzeTitle(text, findDishWords(text), isListed))
+  return [...ingredients.flatMap(analyzeIngredient), titlePassage, ...captionPassages, ...stepPassages]
 }

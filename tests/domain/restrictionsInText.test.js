@@ -1,3 +1,4 @@
+import { findConflicts } from '../../domain/restrictions.js'
 import { findFoods } from '../support/restrictionFixtures.js'
 
 describe('findConflicts in an ingredient note', () => {
@@ -98,4 +99,12 @@ describe('findConflicts in a step that repeats the title', () => {
   ])('reads %j under "Nut-Free Pesto" as %j', (step, expected) => {
     expect(findFoods({ title: 'Nut-Free Pesto', names: ['basil'], step }, { allergies: 'nuts' })).toEqual(expected)
   })
+})
+
+test.each([
+  [{ name: 'shop-bought', unit: 'jar', sectionTitle: 'Peanut sauce' }, 'peanuts'],
+  [{ name: 'beaten', unit: 'eggs' }, 'eggs'],
+  [{ name: 'plant-based milk' }, 'tree nuts'],
+])('findConflicts finds that the ingredient %j has %s', (ingredient, allergies) => {
+  expect(findConflicts({ ingredients: [ingredient] }, { allergies })).toMatchObject([{ restriction: allergies }])
 })
