@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: 50,
+    minWidth: theme.sizes.touchTarget,
     minHeight: 52,
     paddingHorizontal: 2,
     borderRadius: theme.radius.panel - theme.spacing.xs,

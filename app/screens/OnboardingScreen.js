@@ -39,7 +39,12 @@ export const OnboardingScreen = observer(function OnboardingScreen({ navigation 
         <ActionButton label='Skip' variant='plain' onPress={finishOnboarding} />
       </View>
       <ScreenBody key={panelIndex}>
-        <IllustrationScene illustration={illustration} sideIllustrations={sideIllustrations} maxRingSize={226} />
+        <IllustrationScene
+          illustration={illustration}
+          sideIllustrations={sideIllustrations}
+          maxRingSize={226}
+          style={styles.scene}
+        />
         <FrostedPanel>
           <DisplayTitle>{title}</DisplayTitle>
           <Content preferences={preferencesStore.preferences} onChange={updatePreferences} />
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.xs,
   },
+  scene: { minHeight: 104, marginBottom: -theme.spacing.sm },
   appName: { flex: 1 },
 })

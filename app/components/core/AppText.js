@@ -26,6 +26,6 @@ const styles = StyleSheet.create({
   ...theme.typography,
   bold: { fontFamily: theme.fonts.bodyBold },
   // A line limit clips glyphs that overhang the line box, such as the serif font's descenders.
-  lineLimited: { margin: -3, padding: 3 },
+  lineLimited: { marginVertical: -3, paddingVertical: 3 },
   centered: { textAlign: 'center' },
 })

@@ -5,13 +5,13 @@ import { AppText } from './AppText.js'
 import { DisplayTitle } from './DisplayTitle.js'
 import { IconButton } from './IconButton.js'
 
-export const HEADER_HEIGHT = theme.spacing.sm + theme.sizes.touchTarget + theme.spacing.md
+const HEADER_HEIGHT = theme.spacing.sm + theme.sizes.touchTarget + theme.spacing.md
 
 /** The large title of a tab. `children` are the buttons on the right. */
 export function TabHeader({ title, children }) {
   return (
     <View style={styles.header}>
-      <DisplayTitle numberOfLines={1} adjustsFontSizeToFit style={styles.titles}>
+      <DisplayTitle numberOfLines={1} adjustsFontSizeToFit style={styles.tabTitle}>
         {title}
       </DisplayTitle>
       {children}
@@ -53,4 +53,6 @@ const styles = StyleSheet.create({
     paddingBottom: theme.spacing.md,
   },
   titles: { flex: 1 },
+  // The padding keeps the overhang of a serif "J" inside the clipped line.
+  tabTitle: { flex: 1, marginLeft: -theme.spacing.xs, paddingLeft: theme.spacing.xs },
 })

@@ -1,14 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { ErrorBoundary } from 'react-error-boundary'
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { OverlayProvider } from '../../context/OverlayContext.js'
 import { RootNavigator } from '../../navigation/RootNavigator.js'
 import { NAVIGATION_THEME } from '../../style/navigationTheme.js'
-import { theme } from '../../style/theme.js'
-import { HEADER_HEIGHT } from '../core/ScreenHeader.js'
 import { TimerOverlay } from '../timers/TimerOverlay.js'
 import { useTimerAlarm } from '../timers/useTimerAlarm.js'
 import { AppSnackbar } from './AppSnackbar.js'
@@ -36,7 +32,6 @@ const TimerAlarm = observer(function TimerAlarm() {
 /** Shows the navigator with the overlays that belong to no screen, or the reason why the data did not load. */
 export const AppShell = observer(function AppShell() {
   const appStore = useAppStore()
-  const insets = useSafeAreaInsets()
 
   if (appStore.loadStatus === 'newer-format') {
     return (
@@ -61,22 +56,16 @@ export const AppShell = observer(function AppShell() {
   return (
     <>
       <TimerAlarm />
+      <StorageNotice />
       <ErrorBoundary FallbackComponent={RenderErrorView}>
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
           <OverlayProvider>
             <RootNavigator />
           </OverlayProvider>
-          <View style={[styles.notices, { top: insets.top + HEADER_HEIGHT }]}>
-            <StorageNotice />
-          </View>
           <TimerOverlay />
           <AppSnackbar />
         </NavigationContainer>
       </ErrorBoundary>
     </>
   )
-})
-
-const styles = StyleSheet.create({
-  notices: { position: 'absolute', right: theme.spacing.lg, left: theme.spacing.lg, pointerEvents: 'box-none' },
 })

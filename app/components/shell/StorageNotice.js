@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js'
 import { formatCount } from '../../messages/formatting.js'
@@ -8,21 +9,19 @@ import { ActionButton } from '../core/ActionButton.js'
 import { Banner } from '../core/Banner.js'
 
 function Notice({ title, description, actionLabel, onAction }) {
+  const insets = useSafeAreaInsets()
   useAnnouncement(title)
+  // The negative margin overlaps the top inset of the screen below, which no longer touches the status bar.
   return (
-    <Banner
-      icon='alert-circle-outline'
-      color={theme.colors.error}
-      title={title}
-      description={description}
-      style={styles.notice}
-    >
-      <ActionButton label={actionLabel} variant='link' isSmall onPress={onAction} />
-    </Banner>
+    <View style={[styles.notice, { paddingTop: insets.top + theme.spacing.sm, marginBottom: -insets.top }]}>
+      <Banner icon='alert-circle-outline' color={theme.colors.error} title={title} description={description}>
+        <ActionButton label={actionLabel} variant='link' isSmall onPress={onAction} />
+      </Banner>
+    </View>
   )
 }
 
-/** Reports a failed write, with a retry, and records that could not be read. */
+/** Reports a failed write, with a retry, and records that could not be read. It covers no control. */
 export const StorageNotice = observer(function StorageNotice() {
   const appStore = useAppStore()
   const { writeQueue } = appStore.database
@@ -51,5 +50,10 @@ export const StorageNotice = observer(function StorageNotice() {
 })
 
 const styles = StyleSheet.create({
-  notice: { backgroundColor: theme.colors.surface },
+  notice: {
+    zIndex: 1,
+    paddingHorizontal: theme.spacing.lg,
+    paddingBottom: theme.spacing.sm,
+    backgroundColor: theme.colors.background,
+  },
 })

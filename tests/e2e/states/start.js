@@ -1,3 +1,4 @@
+import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { buildStorageEntries } from '../../support/storageFixtures.js'
 import { buildAngryDeckSeed, PANTRY_ITEMS, selectMood } from '../support/deckActions.js'
 
@@ -29,12 +30,17 @@ export const STATES = {
   },
   'mood-picker-first-launch': app => app.openSeeded(),
   'mood-picker-offline': async app => {
-    await app.openSeeded()
+    await app.openSeeded({ recipes: [buildRecipeFixture()] })
     await selectMood(app, 'tired')
     await app.setOnline(false)
   },
   'mood-picker-resume': app => app.openSeeded(buildAngryDeckSeed()),
   'mood-picker-no-server': app => app.openSeeded({}, { backendUrl: '' }),
+  'render-error': async app => {
+    await app.openSeeded({ recipes: [buildRecipeFixture({ photoPath: 'photos/cover.jpg' })] })
+    await app.page.evaluate(() => delete globalThis.previewServices.files.getDocumentUri)
+    await app.tapControl('Cookbook', 'tab')
+  },
   'storage-newer-format': app => app.openFresh({ memoryStorage: { entries: [['formatVersion', '2']] } }),
   'storage-read-failed': app => app.openFresh({ memoryStorage: { shouldFailReads: true } }),
   'storage-write-failed': app => app.openFresh({ memoryStorage: { shouldFailWrites: true } }),
