@@ -4,15 +4,13 @@ import { ActionButton } from '../components/core/ActionButton.js'
 import { PanelListItem } from '../components/core/PanelListItem.js'
 import { Screen, ScreenBody, ScreenFooter } from '../components/core/Screen.js'
 import { TabHeader } from '../components/core/ScreenHeader.js'
+import { WITHOUT_SCROLL_ANCHORING } from '../components/core/scrollAnchoring.js'
 import { StateMessage } from '../components/core/StateMessage.js'
 import { CookLogRow } from '../components/journal/CookLogRow.js'
 import { JournalListHeader } from '../components/journal/JournalListHeader.js'
 import { useAppStore } from '../context/AppStoreContext.js'
 import { useBottomInset } from '../hooks/useBottomInset.js'
 import { TABS } from '../navigation/routeNames.js'
-
-// By default FlashList follows the visible rows when the data changes, which would scroll the calendar away.
-const WITHOUT_SCROLL_ANCHORING = { disabled: true }
 
 export const JournalScreen = observer(function JournalScreen({ navigation }) {
   const { journalStore } = useAppStore()

@@ -1,8 +1,7 @@
 import { APIConnectionError, OpenAI } from 'openai'
+import { DAY_MS } from '../../domain/time.js'
 import { HttpError } from '../HttpError.js'
 import { SlidingWindowLimiter } from '../SlidingWindowLimiter.js'
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 /** A provider's error text can quote the API key or the prompt, so only the kind of failure is kept. */
 function describeCallFailure(error) {

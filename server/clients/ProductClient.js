@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache'
 import { LOOKUP_TIMEOUT_MS, MAX_PANTRY_NAME_LENGTH } from '../../domain/limits.js'
 import { truncateText } from '../../domain/text.js'
+import { DAY_MS, MINUTE_MS } from '../../domain/time.js'
 import { HttpError } from '../HttpError.js'
 import { SlidingWindowLimiter } from '../SlidingWindowLimiter.js'
 
-const MINUTE_MS = 60 * 1000
-const CACHE_TTL_MS = 24 * 60 * MINUTE_MS
+const CACHE_TTL_MS = DAY_MS
 const MAX_CACHE_ENTRY_COUNT = 10_000
 const PRODUCT_TIMEOUT_MS = LOOKUP_TIMEOUT_MS - 2000
 const APPLICATION_ID = 'SimmerDown/1.0'

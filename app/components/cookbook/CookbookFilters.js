@@ -6,10 +6,10 @@ import { formatCount } from '../../messages/formatting.js'
 import { DIET_LABELS } from '../../messages/labels.js'
 import { ActionButton } from '../core/ActionButton.js'
 import { Chip } from '../core/Chip.js'
+import { ChipRow } from '../core/ChipRow.js'
 import { GlassSheet } from '../core/GlassSheet.js'
 import { DietPicker } from '../preferences/DietPicker.js'
 import { MoodChip } from '../recipe/MoodChip.js'
-import { ChipRow } from './ChipRow.js'
 
 function formatDietFilter(diets) {
   if (diets.length === 0) return 'Diet'

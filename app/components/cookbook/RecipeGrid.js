@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useBottomInset } from '../../hooks/useBottomInset.js'
 import { theme } from '../../style/theme.js'
+import { WITHOUT_SCROLL_ANCHORING } from '../core/scrollAnchoring.js'
 import { CookbookFilters } from './CookbookFilters.js'
 import { CookbookShortcuts } from './CookbookShortcuts.js'
 import { NoResults } from './CookbookStates.js'
@@ -17,8 +18,6 @@ const MIN_COLUMN_WIDTH = 150
 const MAX_COLUMN_COUNT = 2
 const CELL_PADDING = theme.spacing.md / 2
 const LIST_PADDING = theme.spacing.lg - CELL_PADDING
-// By default the list follows a visible tile to its new index, which scrolls away from the best search results.
-const WITHOUT_SCROLL_ANCHORING = { disabled: true }
 
 const getRecipeId = recipe => recipe.id
 

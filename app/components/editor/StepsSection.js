@@ -17,7 +17,7 @@ import { useRowMenu } from './useRowMenu.js'
 import { WrappingField } from './WrappingField.js'
 
 /** A chip that becomes a field when pressed, and stays one while its text is invalid. */
-const StepTimer = observer(function StepTimer({ form, row, number }) {
+const StepMinutesField = observer(function StepMinutesField({ form, row, number }) {
   const [isEditing, setIsEditing] = useState(false)
   const { error, ...fieldProps } = getRowFieldProps(form, row, 'minutesText')
   const hasTimer = isValidStepMinutes(row.minutesText)
@@ -67,7 +67,7 @@ const StepFields = observer(function StepFields({ form, row, number, autoFocus, 
         placeholder={number === 1 ? 'What comes first?' : 'And then?'}
         autoFocus={autoFocus}
       />
-      <StepTimer form={form} row={row} number={number} />
+      <StepMinutesField form={form} row={row} number={number} />
     </EditorRow>
   )
 })

@@ -1,8 +1,8 @@
 import { useRef } from 'react'
 import { MOODS } from '../../../domain/enums.js'
 import { useServices } from '../../context/ServicesContext.js'
-import { ChipRow } from '../cookbook/ChipRow.js'
 import { Chip } from '../core/Chip.js'
+import { ChipRow } from '../core/ChipRow.js'
 import { MoodChip } from '../recipe/MoodChip.js'
 
 /** Leaves part of the previous chip in view. */
