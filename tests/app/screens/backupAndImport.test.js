@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { TAB_ROLE } from '../../../app/navigation/FloatingTabBar.js'
 import { DEFAULT_PREFERENCES } from '../../../domain/schemas/preferences.js'
 import { buildBackupBytes, buildRecords } from '../../support/backupFixtures.js'
 import { buildPaprikaArchive, buildPaprikaRecipe } from '../../support/importFixtures.js'
@@ -28,7 +29,7 @@ test('a restore from onboarding opens the tabs with a confirmation', async () =>
   await pressControl('Restore')
 
   expect(screen.getByText('Backup restored.')).toBeOnTheScreen()
-  expect(screen.getByRole('tab', { name: 'Journal' })).toBeOnTheScreen()
+  expect(screen.getByRole(TAB_ROLE, { name: 'Journal' })).toBeOnTheScreen()
 })
 
 test('an export shows its date', async () => {
