@@ -1,7 +1,7 @@
 import { computed, makeObservable } from 'mobx'
 import { memoizeByRecord } from '../../domain/memoizeByRecord.js'
 import { findConflicts } from '../../domain/restrictions.js'
-import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '../../domain/schemas/preferences.js'
+import { DEFAULT_PREFERENCES, PREFERENCES_ID, SETTING_KEYS } from '../../domain/schemas/preferences.js'
 
 const getConflictFinder = memoizeByRecord(preferences => memoizeByRecord(recipe => findConflicts(recipe, preferences)))
 
@@ -34,7 +34,11 @@ export class PreferencesStore {
     return getConflictFinder(this.preferences)(recipe)
   }
 
+  /** Only a changed setting advances `updatedAt`, so that finishing onboarding does not outrank a backup's settings. */
   updatePreferences(changes) {
-    this.#collection.saveRecord({ ...this.preferences, ...changes })
+    const preferences = { ...this.preferences, ...changes }
+    const hasSettingChanged = SETTING_KEYS.some(key => preferences[key] !== this.preferences[key])
+    if (hasSettingChanged) this.#collection.saveRecord(preferences)
+    else this.#collection.putRecord(preferences)
   }
 }

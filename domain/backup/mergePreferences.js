@@ -1,8 +1,3 @@
-import { DEFAULT_PREFERENCES } from '../schemas/preferences.js'
-
-/** The fields that one side decides as a group. Diets and allergies are joined instead. */
-const SETTING_KEYS = ['skill', 'sass', 'measurementSystem', 'reduceMotion', 'timerSoundEnabled']
-
 const splitAllergies = text =>
   text
     .split(/[,;\n]/)
@@ -18,11 +13,9 @@ function joinAllergies(localText, backupText) {
 
 /** Returns the Preferences record to write, or `null` if the backup changes nothing. */
 export function mergePreferences(local, backup) {
-  const newer = Date.parse(backup.updatedAt) > Date.parse(local.updatedAt) ? backup : local
-  // Skipping onboarding stores the defaults with a new timestamp, which is not an edit.
-  const hasDefaultSettings = SETTING_KEYS.every(key => local[key] === DEFAULT_PREFERENCES[key])
+  const newer = Date.parse(local.updatedAt) > Date.parse(backup.updatedAt) ? local : backup
   const merged = {
-    ...(hasDefaultSettings ? backup : newer),
+    ...newer,
     diets: [...new Set([...local.diets, ...backup.diets])],
     allergies: joinAllergies(local.allergies, backup.allergies),
     onboarded: local.onboarded || backup.onboarded,

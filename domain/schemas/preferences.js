@@ -4,6 +4,9 @@ import { dietSchema, timestampSchema } from './fields.js'
 
 export const PREFERENCES_ID = 'current'
 
+/** The fields that a restore takes from the newer side as a group. Diets and allergies are joined instead. */
+export const SETTING_KEYS = ['skill', 'sass', 'measurementSystem', 'reduceMotion', 'timerSoundEnabled']
+
 export const preferencesSchema = z.object({
   id: z.literal(PREFERENCES_ID),
   diets: z.array(dietSchema),
@@ -16,6 +19,7 @@ export const preferencesSchema = z.object({
   reduceMotion: z.boolean(),
   timerSoundEnabled: z.boolean(),
   onboarded: z.boolean(),
+  /** The time of the last edit to a field in `SETTING_KEYS`. */
   updatedAt: timestampSchema,
 })
 

@@ -14,9 +14,13 @@ describe('mergePreferences', () => {
     expect(mergePreferences(buildNewer({ sass: 'off' }), buildOlder({ sass: 'spicy' }))).toBeNull()
   })
 
+  test('keeps newer settings that equal the defaults', () => {
+    expect(mergePreferences(buildNewer(), buildOlder({ sass: 'spicy' }))).toBeNull()
+  })
+
   test('gives an older backup to a phone that only skipped onboarding', () => {
     const choices = { sass: 'off', skill: 'pro', allergies: 'sesame', diets: ['vegan'] }
-    expect(mergePreferences(buildNewer(), buildOlder(choices))).toMatchObject(choices)
+    expect(mergePreferences({ ...DEFAULT_PREFERENCES, onboarded: true }, buildOlder(choices))).toMatchObject(choices)
   })
 
   test('keeps an allergy that a newer backup lacks', () => {
