@@ -3,15 +3,27 @@ import { compareShallow, reaction, when } from 'mobx'
 const PHOTO_DIRECTORY = 'photos'
 const MAX_PHOTO_SIDE_PX = 1280
 
+/** Calls `deleteFiles` and returns whether it succeeded. A remaining file must not fail the caller's operation. */
+function attemptDeletion(deleteFiles) {
+  try {
+    deleteFiles()
+    return true
+  } catch {
+    return false
+  }
+}
+
 /** Keeps the photo files that Recipes and CookLogs refer to, and deletes a file when its last reference is gone. */
 export class PhotoStore {
   #database
   #services
+  #snackbarStore
   #eraseCount = 0
 
-  constructor({ database, services }) {
+  constructor({ database, services, snackbarStore }) {
     this.#database = database
     this.#services = services
+    this.#snackbarStore = snackbarStore
   }
 
   getPhotoUri(photoPath) {
@@ -34,7 +46,7 @@ export class PhotoStore {
       files.writeDocument(photoPath, bytes)
       return photoPath
     } finally {
-      files.deleteFile(resizedUri)
+      attemptDeletion(() => files.deleteFile(resizedUri))
     }
   }
 
@@ -48,12 +60,12 @@ export class PhotoStore {
     await when(() => !writeQueue.hasFailed)
     const referencedPaths = new Set(this.#getReferencedPaths())
     for (const photoPath of candidatePaths) {
-      if (!referencedPaths.has(photoPath)) this.#services.files.deleteDocument(photoPath)
+      if (!referencedPaths.has(photoPath)) attemptDeletion(() => this.#services.files.deleteDocument(photoPath))
     }
   }
 
   handleLaunch() {
-    this.#services.files.deleteTemporaryFiles()
+    attemptDeletion(() => this.#services.files.deleteTemporaryFiles())
     reaction(
       () => this.#getReferencedPaths(),
       (paths, previousPaths) => this.deleteUnreferencedPhotos(previousPaths),
@@ -63,8 +75,12 @@ export class PhotoStore {
 
   handleErase() {
     this.#eraseCount += 1
-    this.#services.files.deleteDocumentDirectory(PHOTO_DIRECTORY)
-    this.#services.files.deleteTemporaryFiles()
+    const { files } = this.#services
+    const arePhotosDeleted = attemptDeletion(() => files.deleteDocumentDirectory(PHOTO_DIRECTORY))
+    const areTemporaryFilesDeleted = attemptDeletion(() => files.deleteTemporaryFiles())
+    if (!arePhotosDeleted || !areTemporaryFilesDeleted) {
+      this.#snackbarStore.showMessage('Some photos or files are still on this phone. Erase again to remove them.')
+    }
   }
 
   #getReferencedPaths() {
