@@ -5,21 +5,26 @@ import { convertAmount } from './unitConversion.js'
 import { findUnit, formatUnit, isMetricUnit, isPortionUnit, normalizeUnit } from './units.js'
 
 const TO_TASTE = 'to taste'
+const EXACT_DIGIT_COUNT = 12
 
-function roundScaledValue(value, unit) {
+/** Rounds a scaled `value` for display: to 2 significant figures, unless it is a kitchen fraction of `unit`. */
+export function roundScaledValue(value, unit) {
   const isMeasuredInFractions = !isMetricUnit(unit) && findUnit(unit)?.kind !== 'mass'
-  return isMeasuredInFractions && formatKitchenFraction(value) ? value : roundToTwoFigures(value)
+  if (isMeasuredInFractions && formatKitchenFraction(value)) return value
+  // Depending on the order of operations, scaling gives 175 or 174.99999999999997, and both must round alike.
+  return roundToTwoFigures(Number(value.toPrecision(EXACT_DIGIT_COUNT)))
 }
 
 /** Returns the scaled, converted and rounded `{ values, unit }`. `values` holds zero, one or two bounds. */
-function getDisplayedAmount({ quantity = null, maxQuantity, unit = '' }, { scaleFactor = 1, measurementSystem }) {
+function getDisplayedAmount({ quantity = null, maxQuantity, unit = '' }, options) {
+  const { scaleFactor = 1, isScaled = scaleFactor !== 1, measurementSystem } = options
   if (quantity === null) return { values: [], unit: isPortionUnit(unit) ? unit : '' }
 
   const bounds = maxQuantity > quantity ? [quantity, maxQuantity] : [quantity]
   const values = bounds.map(bound => (isMetricUnit(unit) ? bound : restoreThirds(bound)) * scaleFactor)
   const convertedAmount = convertAmount(values, unit, measurementSystem)
   if (convertedAmount) return convertedAmount
-  return { values: scaleFactor === 1 ? values : values.map(value => roundScaledValue(value, unit)), unit }
+  return { values: isScaled ? values.map(value => roundScaledValue(value, unit)) : values, unit }
 }
 
 function formatDisplayedAmount({ values, unit }, formatNumber) {
@@ -35,6 +40,7 @@ function formatDisplayedAmount({ values, unit }, formatNumber) {
  *
  * @param amount `{ quantity, maxQuantity, unit }`. `maxQuantity` is optional.
  * @param options.scaleFactor Displayed servings divided by base servings. Defaults to 1.
+ * @param options.isScaled Whether to round as `roundScaledValue` does. Defaults to `scaleFactor !== 1`.
  * @param options.locale The BCP 47 tag of the number format.
  * @param options.measurementSystem 'metric' or 'us' converts mass and volume. `null` keeps the unit as written.
  */

@@ -1,7 +1,7 @@
 import { z } from 'zod'
+import { roundScaledValue } from './amounts.js'
 import { formatQuantityInput, parseQuantity } from './quantityParser.js'
 import { categorySchema } from './schemas/fields.js'
-import { roundItemQuantity } from './shoppingList.js'
 import { formatUnit, normalizeUnit } from './units.js'
 
 const formSchema = z.object({
@@ -19,13 +19,17 @@ const formSchema = z.object({
 /** Returns the initial values of the form that edits the ShoppingItem `item`. */
 export function createItemForm(item) {
   const { name, unit, category, haveIt } = item
-  const quantity = roundItemQuantity(item)
+  const quantity = item.isScaled && item.quantity !== null ? roundScaledValue(item.quantity, unit) : item.quantity
   return { name, quantity: formatQuantityInput({ quantity, unit }), unit: formatUnit(unit, quantity), category, haveIt }
 }
 
-/** Returns `{ changes, invalidFields }`. `changes` holds ShoppingItem fields, or is `null` if any field is invalid. */
-export function parseItemForm(form) {
+/** Returns `{ changes, invalidFields }`. `changes` holds the new fields of `item`, or is `null` if any is invalid. */
+export function parseItemForm(form, item) {
   const result = formSchema.safeParse(form)
-  if (result.success) return { changes: result.data, invalidFields: [] }
-  return { changes: null, invalidFields: result.error.issues.map(issue => issue.path[0]) }
+  if (!result.success) return { changes: null, invalidFields: result.error.issues.map(issue => issue.path[0]) }
+
+  // The initial text is rounded for display, so it must not replace the stored quantity.
+  const { quantity, ...otherFields } = result.data
+  const isQuantityEdited = form.quantity !== createItemForm(item).quantity
+  return { changes: isQuantityEdited ? { ...otherFields, quantity, isScaled: false } : otherFields, invalidFields: [] }
 }

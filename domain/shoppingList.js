@@ -1,11 +1,10 @@
 import pluralize from 'pluralize'
 import { CATEGORIES } from './enums.js'
-import { formatKitchenFraction, restoreThirds } from './fractions.js'
+import { restoreThirds } from './fractions.js'
 import { getIngredientCategory, getIngredientKey } from './ingredientCatalog.js'
 import { splitTrailingUnit } from './ingredientLine/name.js'
 import { parseIngredientLine } from './ingredientParser.js'
 import { memoizeByText } from './memoizeByText.js'
-import { roundToTwoFigures } from './numberFormats.js'
 import { findUnit, isMetricUnit, normalizeUnit } from './units.js'
 
 pluralize.addPluralRule(/(chill?i)$/i, '$1es')
@@ -44,6 +43,7 @@ function mergeItem(item, addition, timestamp) {
   return {
     ...item,
     ...sumAmounts(item, addition),
+    isScaled: item.isScaled || addition.isScaled,
     category: item.category === 'other' ? addition.category : item.category,
     recipeId: item.recipeId ?? addition.recipeId,
     sourceRecipeTitles: [...new Set([...item.sourceRecipeTitles, addition.recipeTitle])].filter(Boolean),
@@ -51,12 +51,13 @@ function mergeItem(item, addition, timestamp) {
   }
 }
 
-function createItem({ name, quantity, unit, category, recipeId, recipeTitle }, id, timestamp) {
+function createItem({ name, quantity, unit, isScaled, category, recipeId, recipeTitle }, id, timestamp) {
   return {
     id,
     name,
     quantity,
     unit,
+    isScaled,
     category,
     recipeId,
     sourceRecipeTitles: recipeTitle ? [recipeTitle] : [],
@@ -84,7 +85,7 @@ function indexItemsByFood(items, foodKeys) {
 /**
  * Merges `additions` into `existingItems` and into each other, without modifying either.
  *
- * @param additions Each is `{ name, quantity, unit, category, recipeId, recipeTitle }`.
+ * @param additions Each is `{ name, quantity, unit, category, recipeId, recipeTitle }`, and optionally `isScaled`.
  * @param options.createId Returns a new unique id.
  * @param options.timestamp The current time as an ISO string.
  * @returns Only the ShoppingItem records that were created or changed.
@@ -95,7 +96,7 @@ export function mergeShoppingItems(existingItems, additions, { createId, timesta
   const changedItemsById = new Map()
 
   for (const fields of additions) {
-    const addition = { ...fields, unit: normalizeUnit(fields.unit) }
+    const addition = { isScaled: false, ...fields, unit: normalizeUnit(fields.unit) }
     const itemsById = itemsByFood.get(getFoodKey(addition.name))
     const candidates = [...itemsById.values()].filter(item => canMergeItems(item, addition))
     const target = candidates.find(item => haveSameUnit(item, addition)) ?? candidates[0]
@@ -122,6 +123,7 @@ export function getRecipeAdditions(recipe, servings) {
       name: baseQuantity > 1 ? ingredient.name : getCountedName(ingredient, quantity),
       quantity,
       unit: ingredient.unit,
+      isScaled: quantity !== null && servings !== recipe.baseServings,
       category: ingredient.category === 'other' ? getIngredientCategory(ingredient.name) : ingredient.category,
       recipeId: recipe.id,
       recipeTitle: recipe.title,
@@ -151,14 +153,6 @@ export function getTypedAddition(text) {
 
   const item = parseTypedItem(text.trim())
   return { ...item, category: getIngredientCategory(getProductName(item)), recipeId: null, recipeTitle: null }
-}
-
-/** Returns the quantity to display. Only the long decimals that scaling leaves are rounded: 66.666… g becomes 67 g. */
-export function roundItemQuantity({ quantity, unit }) {
-  if (quantity === null) return null
-  const isShort = Number.isInteger(quantity) || Number(quantity.toPrecision(3)) === quantity
-  const isKitchenFraction = !isMetricUnit(unit) && formatKitchenFraction(quantity) !== null
-  return isShort || isKitchenFraction ? quantity : roundToTwoFigures(quantity)
 }
 
 /** Returns `[{ category, items }]` for the categories that have items, in aisle order. */

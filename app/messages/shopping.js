@@ -1,5 +1,4 @@
 import { formatAmount } from '../../domain/amounts.js'
-import { roundItemQuantity } from '../../domain/shoppingList.js'
 import { joinDetails } from './formatting.js'
 
 export const CATEGORY_LABELS = {
@@ -32,7 +31,12 @@ export const ITEM_FIELD_ERRORS = {
 /** Returns an empty string for a typed item without an amount, since bin bags are not bought "to taste". */
 export function formatItemAmount(item, amountOptions) {
   if (item.quantity === null && item.sourceRecipeTitles.length === 0) return item.unit
-  return formatAmount({ quantity: roundItemQuantity(item), unit: item.unit }, amountOptions)
+  return formatAmount(item, { ...amountOptions, isScaled: item.isScaled })
+}
+
+/** `item` is the result of `ShoppingStore.addTypedItem`. */
+export function formatTypedAddition(item) {
+  return item ? `Added to ${CATEGORY_LABELS[item.category]}` : 'Already on your list'
 }
 
 export function formatListSummary({ toBuyCount, checkedCount }) {

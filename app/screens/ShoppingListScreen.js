@@ -10,7 +10,7 @@ import { ShoppingItemList } from '../components/shopping/ShoppingItemList.js'
 import { ShoppingItemSheet } from '../components/shopping/ShoppingItemSheet.js'
 import { ShoppingSummary } from '../components/shopping/ShoppingSummary.js'
 import { useAppStore } from '../context/AppStoreContext.js'
-import { CATEGORY_LABELS } from '../messages/shopping.js'
+import { formatTypedAddition } from '../messages/shopping.js'
 import { theme } from '../style/theme.js'
 
 const MAX_TYPED_ITEM_LENGTH = 120
@@ -33,7 +33,7 @@ export const ShoppingListScreen = observer(function ShoppingListScreen() {
         label='Add an item'
         placeholder='Add an item, like “2 lemons”'
         maxLength={MAX_TYPED_ITEM_LENGTH}
-        onAdd={text => `Added to ${CATEGORY_LABELS[shoppingStore.addTypedItem(text).category]}`}
+        onAdd={text => formatTypedAddition(shoppingStore.addTypedItem(text))}
         style={styles.field}
       />
       {hasItems ? (

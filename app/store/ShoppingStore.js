@@ -93,11 +93,16 @@ export class ShoppingStore {
     })
   }
 
-  /** Merges text such as "2 lemons" into the list. Returns the resulting item, or `null` for blank text. */
+  /**
+   * Merges text such as "2 lemons" into the list.
+   *
+   * @returns The resulting item, or `null` if `text` adds nothing: it is blank, or a listed item without an amount.
+   */
   addTypedItem(text) {
     const addition = getTypedAddition(text)
     if (!addition) return null
     const [item] = this.#mergeAdditions([addition])
+    if (addition.quantity === null && this.getItem(item.id)) return null
     return this.#saveItem(item)
   }
 

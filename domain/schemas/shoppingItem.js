@@ -6,6 +6,8 @@ export const shoppingItemSchema = z.object({
   name: z.string().min(1),
   quantity: quantitySchema,
   unit: z.string(),
+  /** True if `quantity` includes a scaled amount, which is rounded for display. */
+  isScaled: z.boolean().default(false),
   category: categorySchema,
   /** `null` for a typed item, and after the recipe is deleted. */
   recipeId: idSchema.nullable(),

@@ -51,6 +51,7 @@ export function buildShoppingItem(overrides = {}) {
     name: 'flour',
     quantity: 200,
     unit: 'g',
+    isScaled: false,
     category: 'baking',
     recipeId: null,
     sourceRecipeTitles: [],

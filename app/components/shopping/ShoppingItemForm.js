@@ -19,19 +19,24 @@ function LabelledField({ style, ...fieldProps }) {
   )
 }
 
-/** Edits a copy of `item`. `onSave` receives the valid fields. */
-export function ShoppingItemForm({ item, onSave, onRemove }) {
+/** Edits a copy of `item`. `onChange` receives the form after each edit, and `onSave` is called only if it is valid. */
+export function ShoppingItemForm({ item, onChange, onSave, onRemove }) {
   const [form, setForm] = useState(() => createItemForm(item))
   const [wasSubmitted, setWasSubmitted] = useState(false)
-  const { changes, invalidFields } = parseItemForm(form)
+  const { invalidFields } = parseItemForm(form, item)
 
-  const setField = (field, value) => setForm(currentForm => ({ ...currentForm, [field]: value }))
   const getError = field => (wasSubmitted && invalidFields.includes(field) ? ITEM_FIELD_ERRORS[field] : null)
   const getInputProps = field => ({ value: form[field], onChangeText: text => setField(field, text) })
 
+  function setField(field, value) {
+    const editedForm = { ...form, [field]: value }
+    setForm(editedForm)
+    onChange(editedForm)
+  }
+
   function submitForm() {
     setWasSubmitted(true)
-    if (changes) onSave(changes)
+    if (invalidFields.length === 0) onSave()
   }
 
   return (

@@ -2,24 +2,19 @@ import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { useBottomInset } from '../../hooks/useBottomInset.js'
 import { theme } from '../../style/theme.js'
+import { WITHOUT_SCROLL_ANCHORING } from '../core/scrollAnchoring.js'
 import { AisleHeading } from './AisleHeading.js'
 import { ShoppingItemRow } from './ShoppingItemRow.js'
-
-// FlashList's default anchors the first visible row, which would hide an aisle that is inserted above it.
-const WITHOUT_SCROLL_ANCHOR = { disabled: true }
 
 /** `rows` are the `listRows` of `ShoppingStore`. */
 export function ShoppingItemList({ rows, onEditItem }) {
   const bottomInset = useBottomInset()
 
   function renderRow({ item: { type, id, isFirst, isLast } }) {
+    if (type === 'heading') return <AisleHeading category={id} />
     return (
-      <View style={styles.row}>
-        {type === 'heading' ? (
-          <AisleHeading category={id} />
-        ) : (
-          <ShoppingItemRow itemId={id} isFirst={isFirst} isLast={isLast} onEdit={onEditItem} />
-        )}
+      <View style={isLast && styles.lastRow}>
+        <ShoppingItemRow itemId={id} isFirst={isFirst} isLast={isLast} onEdit={onEditItem} />
       </View>
     )
   }
@@ -30,7 +25,7 @@ export function ShoppingItemList({ rows, onEditItem }) {
       keyExtractor={row => row.id}
       getItemType={row => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHOR}
+      maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHORING}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={{ paddingBottom: bottomInset }}
@@ -39,5 +34,5 @@ export function ShoppingItemList({ rows, onEditItem }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: theme.spacing.lg },
+  lastRow: { paddingBottom: theme.spacing.lg },
 })

@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { formatList, joinDetails } from '../../messages/formatting.js'
 import { formatItemAmount } from '../../messages/shopping.js'
-import { createSelectedStyle, glassStyle, theme } from '../../style/theme.js'
+import { createSelectedStyle, theme } from '../../style/theme.js'
 import { AppText } from '../core/AppText.js'
 import { CheckboxRow } from '../core/CheckboxRow.js'
 import { Icon } from '../core/Icon.js'
-import { Divider } from '../core/Panel.js'
+import { PanelListItem } from '../core/PanelListItem.js'
 import { PressableScale } from '../core/PressableScale.js'
 
 // Beyond either limit, an amount beside the name would leave the name too narrow, so it moves below.
@@ -49,8 +49,7 @@ export const ShoppingItemRow = observer(function ShoppingItemRow({ itemId, isFir
   const isAmountInline = fontScale <= MAX_INLINE_FONT_SCALE && amount.length <= MAX_INLINE_AMOUNT_LENGTH
 
   return (
-    <View style={[styles.panelSegment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {!isFirst && <Divider />}
+    <PanelListItem isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
         <CheckboxRow
           label={formatItemLabel(item, amount)}
@@ -75,23 +74,11 @@ export const ShoppingItemRow = observer(function ShoppingItemRow({ itemId, isFir
           <Icon name='dots-vertical' size={18} color={theme.colors.outline} />
         </PressableScale>
       </View>
-    </View>
+    </PanelListItem>
   )
 })
 
 const styles = StyleSheet.create({
-  panelSegment: { ...glassStyle, paddingHorizontal: theme.spacing.lg, borderTopWidth: 0, borderBottomWidth: 0 },
-  firstSegment: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: theme.radius.panel,
-    borderTopRightRadius: theme.radius.panel,
-  },
-  lastSegment: {
-    marginBottom: theme.spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: theme.radius.panel,
-    borderBottomRightRadius: theme.radius.panel,
-  },
   row: { flexDirection: 'row', marginRight: -theme.spacing.lg },
   fill: { flex: 1 },
   checkedName: { textDecorationLine: 'line-through' },
