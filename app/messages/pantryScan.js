@@ -21,6 +21,11 @@ export const CAMERA_PERMISSION_MESSAGES = {
   },
 }
 
+export const DISCARD_REVIEW_MESSAGES = {
+  title: 'Discard this list?',
+  description: 'It hasn’t been added to your pantry yet.',
+}
+
 export const ANALYZING_MESSAGES = {
   photo: {
     illustration: 'monocle',

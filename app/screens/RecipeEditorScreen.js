@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useRef, useState } from 'react'
 import { ActionButton } from '../components/core/ActionButton.js'
+import { DiscardGuard, DiscardSheet } from '../components/core/DiscardGuard.js'
 import { Screen } from '../components/core/Screen.js'
 import { ScreenHeader } from '../components/core/ScreenHeader.js'
 import { DetailsSection } from '../components/editor/DetailsSection.js'
-import { DiscardGuard } from '../components/editor/DiscardGuard.js'
 import { DraftNotice } from '../components/editor/DraftNotice.js'
 import { IngredientsSection } from '../components/editor/IngredientsSection.js'
 import { AnchoredBody } from '../components/editor/ScrollAnchor.js'
@@ -20,6 +20,7 @@ export const RecipeEditorScreen = observer(function RecipeEditorScreen({ navigat
   const { recipeEditorStore } = useAppStore()
   const { haptics } = useServices()
   const [form] = useState(() => recipeEditorStore.createForm(route.params?.recipeId))
+  const [isConfirmingSave, setIsConfirmingSave] = useState(false)
   const bodyRef = useRef(null)
   const { isNewRecipe, savedRecipeId } = form
 
@@ -43,7 +44,11 @@ export const RecipeEditorScreen = observer(function RecipeEditorScreen({ navigat
   return (
     <Screen isEdgeToEdge>
       <ScreenHeader title={isNewRecipe ? 'New recipe' : 'Edit recipe'} backIcon='close' backLabel='Close editor'>
-        <ActionButton label='Save' isSmall onPress={saveRecipe} />
+        <ActionButton
+          label='Save'
+          isSmall
+          onPress={form.hasPendingList ? () => setIsConfirmingSave(true) : saveRecipe}
+        />
       </ScreenHeader>
       <AnchoredBody ref={bodyRef}>
         <DraftNotice form={form} isPasted={route.params?.isPasted} />
@@ -54,10 +59,18 @@ export const RecipeEditorScreen = observer(function RecipeEditorScreen({ navigat
         <DetailsSection form={form} />
       </AnchoredBody>
       <DiscardGuard
-        isEnabled={form.hasChanges}
+        isEnabled={form.hasChanges || form.hasPendingList}
         title={isNewRecipe ? 'Discard this recipe?' : 'Discard your changes?'}
         description={isNewRecipe ? 'It isn’t in your cookbook yet.' : 'The recipe stays as it was last saved.'}
         onDiscard={() => form.discardChanges()}
+      />
+      <DiscardSheet
+        isOpen={isConfirmingSave}
+        title='Save without your pasted list?'
+        description='The text in “Paste a list” hasn’t been added to the ingredients.'
+        confirmLabel='Save without it'
+        onConfirm={saveRecipe}
+        onClose={() => setIsConfirmingSave(false)}
       />
     </Screen>
   )

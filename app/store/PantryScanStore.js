@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, observableRef, runInAction } from 'mobx'
+import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx'
 import { normalizeBarcode } from '../../domain/barcode.js'
 import { fetchBarcodeEntries, fetchPhotoEntries } from '../api/fetchPantryEntries.js'
 import { formatPantryAddition } from '../messages/pantry.js'
@@ -37,6 +37,7 @@ export class PantryScanStore {
       permission: observable,
       hasCameraFailed: observable,
       latestScan: observableRef,
+      hasUnsavedEntries: computed,
       setMode: action,
       setPermission: action,
       scanPhoto: action,
@@ -59,6 +60,10 @@ export class PantryScanStore {
 
   get isAwaitingBarcode() {
     return this.mode === 'barcode' && this.scan.status === 'idle'
+  }
+
+  get hasUnsavedEntries() {
+    return this.scan.status === 'reviewing' && this.scan.review.entriesWithDraft.length > 0
   }
 
   /** Going online ends the 'offline' failure by itself, and nothing that the user does ends 'unconfigured'. */

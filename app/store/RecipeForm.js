@@ -19,6 +19,8 @@ const insertItem = (items, index, item) => [...items.slice(0, index), item, ...i
 /** The state of one open Recipe Editor. Each change is stored as a draft, and the recipe is written only on save. */
 export class RecipeForm {
   draft = null
+  /** The text of the "Paste a list" sheet, until it is added to `draft`. */
+  pendingListText = ''
   hasSubmitted = false
   /** The id of the recipe once it is saved. */
   savedRecipeId = null
@@ -41,13 +43,16 @@ export class RecipeForm {
     this.isNewRecipe = this.draft.id === NEW_RECIPE_DRAFT_ID
     makeObservable(this, {
       draft: observableRef,
+      pendingListText: observable,
       hasSubmitted: observable,
       savedRecipeId: observable,
       hasChanges: computed,
+      hasPendingList: computed,
       // Structural comparison keeps a keystroke from re-rendering every row.
       errors: computed({ equals: compareStructural }),
       dietTagConflicts: computed,
       updateDraft: action,
+      setPendingListText: action,
       saveRecipe: action,
       discardChanges: action,
     })
@@ -56,6 +61,10 @@ export class RecipeForm {
   get hasChanges() {
     if (this.savedRecipeId) return false
     return !compareStructural(getDraftContent(this.draft), getDraftContent(this.#unchangedDraft))
+  }
+
+  get hasPendingList() {
+    return !this.savedRecipeId && this.pendingListText.trim() !== ''
   }
 
   /** The result of `validateDraft`. Empty until the first attempt to save. */
@@ -116,6 +125,10 @@ export class RecipeForm {
     this.#undoMessage = this.#snackbarStore.message
   }
 
+  setPendingListText(text) {
+    this.pendingListText = text
+  }
+
   /** Appends the ingredients in `text`, in place of any blank rows. Returns an error code, or `null` on success. */
   pasteIngredients(text) {
     const errorCode = validatePastedText(text)
@@ -143,6 +156,7 @@ export class RecipeForm {
 
   discardChanges() {
     this.hasSubmitted = false
+    this.pendingListText = ''
     this.updateDraft(this.#unchangedDraft)
     // "Undo" would bring the draft back.
     if (this.#snackbarStore.message === this.#undoMessage) this.#snackbarStore.dismissMessage()

@@ -2,11 +2,10 @@ import { createRecipe } from '../createRecipe.js'
 import { getDishIllustration } from '../dishIllustration.js'
 import { getIngredientCategory } from '../ingredientCatalog.js'
 import { parseQuantity } from '../quantityParser.js'
+import { collapseWhitespace } from '../recipeText/lines.js'
 import { findConflicts, getSupportedDietTags } from '../restrictions.js'
 import { normalizeUnit } from '../units.js'
 import { removeBlankRows } from './rows.js'
-
-const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim()
 
 function readIngredients(draft) {
   const ingredients = []
@@ -34,6 +33,13 @@ function readSteps(draft) {
     text: text.trim(),
     minutes: Number(minutesText) || null,
   }))
+}
+
+/** An edited teaser is the user's own text, which `teaserSass: 'off'` keeps visible at every sass level. */
+function readTeaserFields(draft, originalRecipe) {
+  const teaser = collapseWhitespace(draft.teaser)
+  const isEdited = originalRecipe && teaser !== collapseWhitespace(originalRecipe.teaser)
+  return isEdited ? { teaser, teaserSass: 'off' } : { teaser }
 }
 
 /** An ingredient keeps its category until it is renamed. */
@@ -64,7 +70,7 @@ export function applyDraft(draft, originalRecipe, options) {
     ...originalRecipe,
     status: 'saved',
     title: collapseWhitespace(draft.title),
-    teaser: collapseWhitespace(draft.teaser),
+    ...readTeaserFields(draft, originalRecipe),
     illustration: getDraftIllustration(draft),
     baseServings: draft.baseServings,
     totalMinutes: Number(draft.totalMinutesText),

@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { DRAFT_ERROR_MESSAGES } from '../../messages/recipeEditor.js'
@@ -7,18 +8,16 @@ import { TextField } from '../core/TextField.js'
 
 const PLACEHOLDER = 'One ingredient on each line:\n200 g flour\n1½ cups buttermilk\n2 eggs, beaten'
 
-function PasteListForm({ form, initialText, onChangeText, onPasted }) {
-  const [text, setText] = useState(initialText)
+const PasteListForm = observer(function PasteListForm({ form, onPasted }) {
   const [errorCode, setErrorCode] = useState(null)
 
-  function changeText(newText) {
-    setText(newText)
+  function changeText(text) {
+    form.setPendingListText(text)
     setErrorCode(null)
-    onChangeText(newText)
   }
 
   function pasteIngredients() {
-    const newErrorCode = form.pasteIngredients(text)
+    const newErrorCode = form.pasteIngredients(form.pendingListText)
     setErrorCode(newErrorCode)
     if (!newErrorCode) onPasted()
   }
@@ -30,7 +29,7 @@ function PasteListForm({ form, initialText, onChangeText, onPasted }) {
         placeholder={PLACEHOLDER}
         multiline
         autoCapitalize='none'
-        value={text}
+        value={form.pendingListText}
         error={DRAFT_ERROR_MESSAGES[errorCode]}
         onChangeText={changeText}
         inputStyle={styles.input}
@@ -38,20 +37,18 @@ function PasteListForm({ form, initialText, onChangeText, onPasted }) {
       <ActionButton label='Add to recipe' onPress={pasteIngredients} />
     </>
   )
-}
+})
 
 /** Turns lines of text into ingredient rows. Text that was not added is still there when the sheet opens again. */
 export function PasteListSheet({ form, isOpen, onClose }) {
-  const [pendingText, setPendingText] = useState('')
-
   function handlePasted() {
-    setPendingText('')
+    form.setPendingListText('')
     onClose()
   }
 
   return (
     <GlassSheet isOpen={isOpen} title='Paste a list' onClose={onClose}>
-      <PasteListForm form={form} initialText={pendingText} onChangeText={setPendingText} onPasted={handlePasted} />
+      <PasteListForm form={form} onPasted={handlePasted} />
     </GlassSheet>
   )
 }

@@ -7,7 +7,7 @@ import { ScanReviewPanel } from './ScanReviewPanel.js'
 import { ShutterBar } from './ShutterBar.js'
 
 /** The lower part of the scanner, for the status of the current scan. */
-export const ScanControls = observer(function ScanControls({ isCameraReady, onCapture, onClose }) {
+export const ScanControls = observer(function ScanControls({ isCameraReady, onCapture, onDone }) {
   const { pantryScanStore } = useAppStore()
   const { mode, scan, canRetry } = pantryScanStore
   const resetScan = () => pantryScanStore.resetScan()
@@ -15,7 +15,7 @@ export const ScanControls = observer(function ScanControls({ isCameraReady, onCa
 
   function confirmReview() {
     pantryScanStore.confirmReview()
-    if (!pantryScanStore.isAwaitingBarcode) onClose()
+    if (!pantryScanStore.isAwaitingBarcode) onDone()
   }
 
   if (scan.status === 'reviewing') {

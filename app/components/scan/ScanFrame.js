@@ -16,7 +16,7 @@ function SweepLine({ distance }) {
 }
 
 /** The aiming frame. It takes the free height, and disappears when a panel or the keyboard leaves too little. */
-export function ScanFrame({ mode, isAnalyzing, hasPicture }) {
+export function ScanFrame({ mode, isAnalyzing, isViewfinderAvailable }) {
   const [availableHeight, setAvailableHeight] = useState(0)
   const height = Math.min(availableHeight - 2 * theme.spacing.md, MAX_FRAME_HEIGHTS[mode])
 
@@ -25,7 +25,9 @@ export function ScanFrame({ mode, isAnalyzing, hasPicture }) {
       {height >= MIN_FRAME_HEIGHT && (
         <View style={[styles.frame, { height }]}>
           {isAnalyzing && <SweepLine distance={height - 2 * theme.spacing.lg} />}
-          {!hasPicture && <Icon name='camera-off-outline' size={56} color={theme.colors.outline} style={styles.icon} />}
+          {!isViewfinderAvailable && (
+            <Icon name='camera-off-outline' size={56} color={theme.colors.outline} style={styles.icon} />
+          )}
         </View>
       )}
     </View>

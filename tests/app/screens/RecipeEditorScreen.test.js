@@ -3,6 +3,7 @@ import { buildDraftFixture, PANCAKE_RECIPE_TEXT } from '../../support/draftFixtu
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { enterText, pressControl, renderApp } from '../../support/renderApp.js'
+import { dismissSheet } from '../../support/sheetActions.js'
 import { readStoredRecords } from '../../support/storageFixtures.js'
 
 const ROTI = buildRecipeFixture({ title: 'Roti' })
@@ -13,8 +14,8 @@ async function openCookbook(seed) {
   return services
 }
 
-async function editRoti() {
-  const services = await openCookbook()
+async function editRoti(seed) {
+  const services = await openCookbook(seed)
   await pressControl(/^Roti/)
   await pressControl('More actions')
   await pressControl('Edit')
@@ -124,4 +125,29 @@ describe('Paste a recipe', () => {
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Buttermilk Pancakes')
   })
+})
+
+test.each([
+  [1, 'Fewer servings'],
+  [12, 'More servings'],
+])('the editor stays at %i servings after %s', async (baseServings, buttonName) => {
+  await editRoti({ recipes: [{ ...ROTI, baseServings }] })
+
+  await pressControl(buttonName)
+
+  expect(screen.getByText(`Serves ${baseServings}`)).toBeOnTheScreen()
+})
+
+test.each([
+  ['Close editor', 'Discard your changes?'],
+  ['Save', 'Save without your pasted list?'],
+])('%s asks about a pasted list that was not added', async (buttonName, expectedQuestion) => {
+  await editRoti()
+  await pressControl('Paste a list')
+  await enterText('Ingredient list', '2 eggs')
+  await dismissSheet('Paste a list')
+
+  await pressControl(buttonName)
+
+  expect(screen.getByText(expectedQuestion)).toBeOnTheScreen()
 })

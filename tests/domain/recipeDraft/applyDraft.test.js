@@ -82,3 +82,12 @@ test('applyDraft returns a valid Recipe record for any draft that validateDraft 
     { seed: 1 },
   )
 })
+
+test.each([
+  ['Gran’s favourite.', 'off'],
+  ['Try not to burn it. ', 'spicy'],
+])('applyDraft with the teaser %j sets teaserSass to %s', (teaser, expectedSass) => {
+  const recipe = buildRecipeFixture({ source: 'ai', teaser: 'Try not to burn it.', teaserSass: 'spicy' })
+
+  expect(editRecipe(recipe, { teaser }).teaserSass).toBe(expectedSass)
+})

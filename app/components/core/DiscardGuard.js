@@ -1,6 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
-import { ConfirmSheet } from '../core/ConfirmSheet.js'
+import { ConfirmSheet } from './ConfirmSheet.js'
+
+/** Asks before unsaved input is discarded. Its props go to `ConfirmSheet`. */
+export function DiscardSheet(sheetProps) {
+  return <ConfirmSheet confirmLabel='Discard' cancelLabel='Keep editing' {...sheetProps} />
+}
 
 /** While `isEnabled`, asks before the screen is left by a button, the back swipe or Android's back button. */
 export function DiscardGuard({ isEnabled, title, description, onDiscard }) {
@@ -14,12 +19,10 @@ export function DiscardGuard({ isEnabled, title, description, onDiscard }) {
   }
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
       title={title}
       description={description}
-      confirmLabel='Discard'
-      cancelLabel='Keep editing'
       onConfirm={discardAndLeave}
       onClose={() => setBlockedAction(null)}
     />
