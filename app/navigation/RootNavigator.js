@@ -37,7 +37,11 @@ export const RootNavigator = observer(function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name={ROUTES.mainTabs} component={MainTabs} />
           <Stack.Screen name={ROUTES.swipeDeck} component={SwipeDeckScreen} options={WITHOUT_BACK_SWIPE} />
-          <Stack.Screen name={ROUTES.recipeDetail} component={RecipeDetailScreen} />
+          <Stack.Screen
+            name={ROUTES.recipeDetail}
+            component={RecipeDetailScreen}
+            getId={({ params }) => params.recipeId}
+          />
           <Stack.Screen name={ROUTES.likedRecipes} component={LikedRecipesScreen} />
           <Stack.Screen name={ROUTES.pickForMe} component={PickForMeScreen} options={WITHOUT_BACK_SWIPE} />
           <Stack.Screen name={ROUTES.recipeEditor} component={RecipeEditorScreen} />

@@ -53,7 +53,7 @@ export const JournalEntryScreen = observer(function JournalEntryScreen({ navigat
             <ListRow
               label='Open the recipe'
               icon='book-open-page-variant-outline'
-              onPress={() => navigation.navigate(ROUTES.recipeDetail, { recipeId: recipe.id })}
+              onPress={() => navigation.navigate(ROUTES.recipeDetail, { recipeId: recipe.id }, { pop: true })}
             />
           )}
         </RowPanel>

@@ -1,13 +1,10 @@
 import { Camera, CameraView } from 'expo-camera'
 import { useImperativeHandle, useRef } from 'react'
 import { StyleSheet } from 'react-native'
+import { convertPermission } from './convertPermission.js'
 
 const BARCODE_SCANNER_SETTINGS = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] }
 const JPEG_QUALITY = 0.8
-
-function convertPermission({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status
-}
 
 /**
  * The back camera's picture, which fills its parent.
@@ -35,7 +32,6 @@ function Viewfinder({ ref, isTorchOn, onBarcode, onReady, onError }) {
   )
 }
 
-/** A permission is 'undetermined', 'granted', 'denied', or 'blocked' if only the system settings can grant it. */
 export const camera = {
   getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
   requestPermission: async () => convertPermission(await Camera.requestCameraPermissionsAsync()),

@@ -4,22 +4,13 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
+import { convertPermission } from './convertPermission.js'
 
 const LAUNCHERS_BY_SOURCE = { camera: launchCameraAsync, library: launchImageLibraryAsync }
 
 export const imagePicker = {
-  /** Resolves to 'granted', 'undetermined' while the system can still prompt, or 'denied'. */
-  async getCameraPermission() {
-    const { granted, canAskAgain } = await getCameraPermissionsAsync()
-    if (granted) return 'granted'
-    return canAskAgain ? 'undetermined' : 'denied'
-  },
-
-  /** Shows the system prompt, and resolves to 'granted' or 'denied'. */
-  async requestCameraPermission() {
-    const { granted } = await requestCameraPermissionsAsync()
-    return granted ? 'granted' : 'denied'
-  },
+  getCameraPermission: async () => convertPermission(await getCameraPermissionsAsync()),
+  requestCameraPermission: async () => convertPermission(await requestCameraPermissionsAsync()),
 
   /**
    * Resolves to the URI of a temporary copy of the photo, or to `null` if the user cancels.

@@ -3,6 +3,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { SECOND_MS } from '../../domain/time.js'
+import { convertPermission } from './convertPermission.js'
 
 const ANDROID_12_API_LEVEL = 31
 const ANDROID_14_API_LEVEL = 34
@@ -27,18 +28,12 @@ async function createChannels() {
   await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, { ...options, name: 'Silent timers', sound: null })
 }
 
-// Android 13 reports `status: 'denied'` before the first request, so `canAskAgain` decides.
-function convertPermission({ granted, canAskAgain }) {
-  if (granted) return 'granted'
-  return canAskAgain ? 'requestable' : 'denied'
-}
-
 /** Local notifications. No notification handler is set, so none shows in the foreground, where the app alerts. */
 export const notifications = {
   hasExactAlarmSetting: isAndroid && Platform.Version >= ANDROID_12_API_LEVEL,
   isExactAlarmDeniedByDefault: isAndroid && Platform.Version >= ANDROID_14_API_LEVEL,
 
-  /** Resolves to 'granted', 'requestable' or 'denied'. */
+  /** Before the first request, Android 13 reports 'denied' instead of 'undetermined'. */
   getPermissionStatus: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {

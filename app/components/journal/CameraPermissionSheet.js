@@ -8,10 +8,10 @@ import { Illustration } from '../core/Illustration.js'
 
 const EXPLANATION =
   'Your phone will ask to let Simmer Down use the camera. The photo goes in your journal without its location, and is never sent to our server.'
-const DENIED_EXPLANATION = 'Allow the camera in your phone’s settings, or choose a photo that you already have.'
+const BLOCKED_EXPLANATION = 'Allow the camera in your phone’s settings, or choose a photo that you already have.'
 
-/** Explains the camera permission before the system prompt or, with `isDenied`, after a refusal. */
-export function CameraPermissionSheet({ isOpen, isDenied, onRequestPermission, onChooseFromLibrary, onClose }) {
+/** Explains the camera permission before the system prompt or, with `isBlocked`, once the prompt cannot appear. */
+export function CameraPermissionSheet({ isOpen, isBlocked, onRequestPermission, onChooseFromLibrary, onClose }) {
   const { links } = useServices()
 
   function openSettings() {
@@ -22,16 +22,16 @@ export function CameraPermissionSheet({ isOpen, isDenied, onRequestPermission, o
   return (
     <GlassSheet
       isOpen={isOpen}
-      title={isDenied ? 'The camera is turned off' : 'Photograph your dish'}
+      title={isBlocked ? 'The camera is turned off' : 'Photograph your dish'}
       onClose={onClose}
     >
       <View style={styles.explanation}>
         <Illustration name='camera' size={56} />
         <AppText isMuted style={styles.text}>
-          {isDenied ? DENIED_EXPLANATION : EXPLANATION}
+          {isBlocked ? BLOCKED_EXPLANATION : EXPLANATION}
         </AppText>
       </View>
-      {isDenied ? (
+      {isBlocked ? (
         <ActionButton label='Open settings' onPress={openSettings} />
       ) : (
         <ActionButton label='Continue' onPress={onRequestPermission} />

@@ -14,7 +14,7 @@ export function CookLogPhotoButton({ cookLog }) {
   const { imagePicker } = useServices()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false)
-  const [isCameraDenied, setIsCameraDenied] = useState(false)
+  const [isCameraBlocked, setIsCameraBlocked] = useState(false)
   const [isAttaching, setIsAttaching] = useState(false)
   const label = cookLog.photoPath ? 'Change the photo' : 'Add a photo'
 
@@ -33,7 +33,7 @@ export function CookLogPhotoButton({ cookLog }) {
     if (permission === 'granted') {
       attachPhoto('camera')
     } else {
-      setIsCameraDenied(permission === 'denied')
+      setIsCameraBlocked(permission === 'blocked')
       setIsPermissionSheetOpen(true)
     }
   }
@@ -76,7 +76,7 @@ export function CookLogPhotoButton({ cookLog }) {
       />
       <CameraPermissionSheet
         isOpen={isPermissionSheetOpen}
-        isDenied={isCameraDenied}
+        isBlocked={isCameraBlocked}
         onRequestPermission={() => imagePicker.requestCameraPermission().then(handleCameraPermission)}
         onChooseFromLibrary={() => attachPhoto('library')}
         onClose={() => setIsPermissionSheetOpen(false)}

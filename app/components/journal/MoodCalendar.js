@@ -1,6 +1,6 @@
 import { isSameMonth } from 'date-fns/isSameMonth'
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { getCalendarWeeks } from '../../../domain/journal/calendar.js'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useServices } from '../../context/ServicesContext.js'
@@ -15,6 +15,11 @@ export const MoodCalendar = observer(function MoodCalendar() {
   const { calendar } = useAppStore().journalStore
   const { haptics, locale } = useServices()
   const weeks = getCalendarWeeks(calendar.monthStart, locale.weekStartsOn)
+
+  function shiftMonth(monthCount) {
+    calendar.shiftMonth(monthCount)
+    AccessibilityInfo.announceForAccessibility(formatMonth(calendar.monthStart))
+  }
 
   function toggleDay(dayStart) {
     haptics.playSelection()
@@ -42,9 +47,9 @@ export const MoodCalendar = observer(function MoodCalendar() {
           icon='chevron-left'
           variant='plain'
           disabled={!calendar.hasPreviousMonth}
-          onPress={() => calendar.shiftMonth(-1)}
+          onPress={() => shiftMonth(-1)}
         />
-        <AppText role='heading' aria-live='polite' variant='subtitle' isCentered style={styles.fill}>
+        <AppText role='heading' variant='subtitle' isCentered style={styles.fill}>
           {formatMonth(calendar.monthStart)}
         </AppText>
         <IconButton
@@ -52,7 +57,7 @@ export const MoodCalendar = observer(function MoodCalendar() {
           icon='chevron-right'
           variant='plain'
           disabled={!calendar.hasNextMonth}
-          onPress={() => calendar.shiftMonth(1)}
+          onPress={() => shiftMonth(1)}
         />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>

@@ -18,7 +18,7 @@ export const InAppOnlyNotice = observer(function InAppOnlyNotice() {
   const { canAlertInBackground, permissions } = useAppStore().timerStore
   if (canAlertInBackground) return null
 
-  const isRequestable = permissions.notificationStatus === 'requestable'
+  const isRequestable = permissions.canRequestNotifications
   return (
     <View role='status' style={styles.notice}>
       <View style={styles.text}>

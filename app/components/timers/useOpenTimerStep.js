@@ -20,7 +20,7 @@ export function useOpenTimerStep() {
         cookingStore.selectStep(recipeId, stepId)
         navigation.navigate(ROUTES.cooking, { recipeId, screen: COOKING_TABS.steps }, { pop: true })
       } else if (recipeStore.getRecipe(recipeId)) {
-        navigation.navigate(ROUTES.recipeDetail, { recipeId })
+        navigation.navigate(ROUTES.recipeDetail, { recipeId }, { pop: true })
       }
     },
     [navigation, cookingStore, recipeStore, timerStore],

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { buildLastStepSeed, buildRecipeCookLog } from '../../support/journalFixtures.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
@@ -45,8 +46,8 @@ describe('the finish screen', () => {
     expect(readCookLog().photoPath).toMatch(/^photos\//)
   })
 
-  test('a denied camera leads to the system settings', async () => {
-    services.imagePicker.promptResult = 'denied'
+  test('a blocked camera leads to the system settings', async () => {
+    services.imagePicker.promptResult = 'blocked'
     await selectPhotoSource('Take a photo')
     await pressControl('Continue')
     await pressControl('Open settings')
@@ -92,4 +93,14 @@ describe('a journal entry', () => {
     expect(screen.getByText('Cooked once')).toBeOnTheScreen()
     expect(screen.getByText('Hotter pan')).toBeOnTheScreen()
   })
+})
+
+test('the calendar announces a change of month', async () => {
+  const cookLogs = ['2026-01-19T19:00', '2026-02-19T19:00'].map(localTime => buildRecipeCookLog(recipe, localTime))
+  await renderApp(createSeededServices({ recipes: [recipe], cookLogs }))
+  await pressControl('Journal', 'tab')
+
+  await pressControl('Previous month')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('January 2026')
 })

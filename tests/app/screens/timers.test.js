@@ -112,6 +112,36 @@ describe('a notification tap', () => {
     expect(screen.getByText('Fry batch 4.')).toBeOnTheScreen()
   })
 
+  describe('for a finished dish', () => {
+    async function openRecipeDetail(titlePattern) {
+      const recipes = [recipe, buildTimedRecipe(1, { title: 'Naan' })]
+      const services = await renderApp(createSeededServices({ recipes }))
+      await pressControl('Cookbook', 'tab')
+      await pressControl(titlePattern)
+      return services
+    }
+
+    test('keeps the Recipe Detail of another recipe in the stack', async () => {
+      const { notifications } = await openRecipeDetail(/^Naan/)
+
+      await act(async () => notifications.tapNotification(notification))
+      await pressControl('Back')
+
+      expect(screen.getByRole('heading', { name: 'Naan' })).toBeOnTheScreen()
+    })
+
+    test('returns to its own Recipe Detail instead of pushing a duplicate', async () => {
+      const { notifications } = await openRecipeDetail(/^Roti/)
+      await pressControl('More actions')
+      await pressControl('Edit')
+
+      await act(async () => notifications.tapNotification(notification))
+      await pressControl('Back')
+
+      expect(screen.getByRole('button', { name: 'New recipe' })).toBeOnTheScreen()
+    })
+  })
+
   test('opens its step from the ingredients of another dish', async () => {
     const otherRecipe = buildTimedRecipe(1, { title: 'Naan' })
     const cookingSessions = [buildCookingSessionFixture(recipe, 0), buildCookingSessionFixture(otherRecipe, null)]
@@ -127,7 +157,7 @@ describe('a notification tap', () => {
 
 describe('the first timer', () => {
   test('runs during the explanation of the notification permission', async () => {
-    const { notifications } = await startFirstTimer({ permissionStatus: 'requestable' })
+    const { notifications } = await startFirstTimer({ permissionStatus: 'undetermined' })
     await advanceTime(9 * SECOND_MS)
 
     await pressControl('Allow notifications')
@@ -136,8 +166,8 @@ describe('the first timer', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName('Timer, 50 seconds left')
   })
 
-  test('links to the system settings when notifications are denied', async () => {
-    const { links } = await startFirstTimer({ permissionStatus: 'denied' })
+  test('links to the system settings when notifications are blocked', async () => {
+    const { links } = await startFirstTimer({ permissionStatus: 'blocked' })
 
     await pressControl('Open system settings')
 

@@ -87,9 +87,10 @@ test('requestPermission first creates two high-importance channels, on Android o
 })
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'requestable'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'granted', canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', canAskAgain: true }, 'denied'],
+  [{ status: 'denied', canAskAgain: false }, 'blocked'],
 ])('getPermissionStatus converts %j to %s', async (permission, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValueOnce(permission)
 

@@ -8,9 +8,10 @@ jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 42 })) }))
 jest.mock('expo-image-picker', () => ({ getCameraPermissionsAsync: jest.fn() }))
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'granted', canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', canAskAgain: true }, 'denied'],
+  [{ status: 'denied', canAskAgain: false }, 'blocked'],
 ])('getCameraPermission maps %j to %s', async (response, expectedPermission) => {
   getCameraPermissionsAsync.mockResolvedValue(response)
   expect(await imagePicker.getCameraPermission()).toBe(expectedPermission)

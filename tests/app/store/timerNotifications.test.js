@@ -143,11 +143,11 @@ describe('after scheduling fails', () => {
 
 describe('permissions', () => {
   test.each([
-    ['requestable', false, 'notifications'],
-    ['requestable', true, 'notifications'],
+    ['undetermined', false, 'notifications'],
+    ['denied', true, 'notifications'],
     ['granted', true, 'exactAlarms'],
     ['granted', false, null],
-    ['denied', true, null],
+    ['blocked', true, null],
   ])('status %s with isExactAlarmDeniedByDefault %s explains %s', async (status, isDeniedByDefault, expected) => {
     Object.assign(notifications, { permissionStatus: status, isExactAlarmDeniedByDefault: isDeniedByDefault })
 
@@ -167,7 +167,7 @@ describe('permissions', () => {
   })
 
   test('an answer that arrives after erasing writes nothing', async () => {
-    notifications.permissionStatus = 'requestable'
+    notifications.permissionStatus = 'undetermined'
     await startTimer()
     const answerDialog = delayMethod('requestPermission')
     appStore.timerStore.permissions.requestNotifications()

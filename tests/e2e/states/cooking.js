@@ -124,11 +124,11 @@ export const STATES = {
     await openCookbook(app, { ...buildTimerSeed(110), recipes: [BURGERS, PASTA] })
     await app.tapControl(new RegExp(PASTA.title))
   },
-  'timer-notifications-explanation': app => startFirstTimer(app, { permissionStatus: 'requestable' }),
-  'timer-notifications-denied': app => startFirstTimer(app, { permissionStatus: 'denied' }),
+  'timer-notifications-explanation': app => startFirstTimer(app, { permissionStatus: 'undetermined' }),
+  'timer-notifications-blocked': app => startFirstTimer(app, { permissionStatus: 'blocked' }),
   'timer-exact-alarms-explanation': app => startFirstTimer(app, { isExactAlarmDeniedByDefault: true }),
   'timer-settings-denied': async app => {
-    await startFirstTimer(app, { permissionStatus: 'denied', hasExactAlarmSetting: true })
+    await startFirstTimer(app, { permissionStatus: 'blocked', hasExactAlarmSetting: true })
     await app.tapControl('Minimise Cooking Mode')
     await app.tapControl('Settings')
     await app.getControl('Erase all data').scrollIntoViewIfNeeded()

@@ -53,7 +53,7 @@ export const STATES = {
     await app.tapControl('Add a photo')
   },
   'finish-camera-explanation': createCameraState('undetermined'),
-  'finish-camera-denied': createCameraState('denied'),
+  'finish-camera-blocked': createCameraState('blocked'),
 
   'journal-empty': app => openJournal(app, {}),
   'journal-month': openJournal,
