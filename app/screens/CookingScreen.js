@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { IngredientsTab } from '../components/cooking/IngredientsTab.js'
 import { StepsTab } from '../components/cooking/StepsTab.js'
-import { useIsVisible } from '../components/cooking/useIsVisible.js'
+import { useIsScreenVisible } from '../components/cooking/useIsScreenVisible.js'
 import { useWakeLock } from '../components/cooking/useWakeLock.js'
 import { Screen } from '../components/core/Screen.js'
 import { useAppStore } from '../context/AppStoreContext.js'
@@ -19,7 +19,7 @@ export const CookingScreen = observer(function CookingScreen({ route }) {
   const { cookingStore, recipeStore } = useAppStore()
   const [isSpeechOn, setIsSpeechOn] = useState(false)
   const session = cookingStore.getSession(recipeId)
-  useWakeLock(useIsVisible())
+  useWakeLock(useIsScreenVisible())
   useGoBackWhen(!session)
   if (!session) return <Screen />
 

@@ -45,6 +45,7 @@ function RecipeTags({ recipe }) {
   )
 }
 
+/** Params: `{ recipeId }`, and from Pick for me also the `mood` to cook in. */
 export const RecipeDetailScreen = observer(function RecipeDetailScreen({ route }) {
   const { cookingStore, recipeStore, shoppingStore } = useAppStore()
   const { haptics } = useServices()
@@ -55,8 +56,13 @@ export const RecipeDetailScreen = observer(function RecipeDetailScreen({ route }
   if (!recipe) return <Screen />
 
   const cookingSession = cookingStore.getSession(recipe.id)
-  const servings = chosenServings ?? cookingSession?.servings ?? recipe.baseServings
+  const servings = cookingSession?.servings ?? chosenServings ?? recipe.baseServings
   const isSaved = recipe.status === 'saved'
+
+  function changeServings(newServings) {
+    if (cookingSession) cookingStore.setServings(recipe.id, newServings)
+    else setChosenServings(newServings)
+  }
 
   function toggleSaved() {
     haptics.playImpact()
@@ -87,7 +93,7 @@ export const RecipeDetailScreen = observer(function RecipeDetailScreen({ route }
         <ConflictWarning recipe={recipe} />
         <TitledSection
           title='Ingredients'
-          accessory={<ServingsStepper servings={servings} onChange={setChosenServings} />}
+          accessory={<ServingsStepper servings={servings} onChange={changeServings} />}
         >
           <IngredientSections
             ingredients={recipe.ingredients}
@@ -120,7 +126,7 @@ export const RecipeDetailScreen = observer(function RecipeDetailScreen({ route }
         <ActionButton
           label={cookingSession ? 'Keep cooking' : 'Start cooking'}
           icon='pot-steam-outline'
-          onPress={() => startCooking(recipe, { servings })}
+          onPress={() => startCooking(recipe, { servings, mood: route.params.mood })}
           style={styles.footerButton}
         />
       </ScreenFooter>

@@ -1,8 +1,10 @@
 import { action, computed, makeObservable, observable } from 'mobx'
 import { getSassDelayMs } from '../../domain/sassDelay.js'
-import { createTimestamp, sortByNewest } from '../../domain/time.js'
+import { createTimestamp, MINUTE_MS, sortByNewest } from '../../domain/time.js'
 import { getNextSassLine } from '../messages/cookingSass.js'
 import { softenSassLevel } from '../messages/sass.js'
+
+const MAX_CURRENT_MOOD_AGE_MS = 12 * 60 * MINUTE_MS
 
 /** The CookingSession records, one for each recipe in progress. An action on a recipe without one does nothing. */
 export class CookingStore {
@@ -64,19 +66,15 @@ export class CookingStore {
   /**
    * Starts a session, or resumes the existing one.
    *
-   * @param options.servings Defaults to the servings of the existing session, or else of the recipe.
-   * @param options.mood Defaults to the mood that the recipe was suggested for, or else to its first mood tag.
+   * @param options.servings Applies only to a new session, and defaults to the servings of the recipe.
+   * @param options.mood Defaults to the mood of the existing session, or else to that of `#getDefaultMood`.
    */
   startSession(recipeId, { servings, mood } = {}) {
     const recipe = this.#recipeStore.getRecipe(recipeId)
     if (!recipe) return
-    const session = this.getSession(recipeId) ?? this.#createSession(recipe)
+    const session = this.getSession(recipeId) ?? this.#createSession(recipe, servings)
     this.#recipeStore.keepRecipe(recipeId)
-    this.#database.cookingSessions.saveRecord({
-      ...session,
-      servings: servings ?? session.servings,
-      mood: mood ?? session.mood,
-    })
+    this.#database.cookingSessions.saveRecord({ ...session, mood: mood ?? session.mood })
   }
 
   setServings(recipeId, servings) {
@@ -154,12 +152,19 @@ export class CookingStore {
     this.#visibleTimesByRecipeId.clear()
   }
 
-  #createSession(recipe) {
+  /** Returns the mood of a recent MoodSession, or else the one that `recipe` was suggested for, or else its first tag. */
+  #getDefaultMood(recipe) {
+    const { session } = this.#moodSessionStore
+    if (session && Date.now() - Date.parse(session.createdAt) <= MAX_CURRENT_MOOD_AGE_MS) return session.mood
+    return this.#database.moodSessions.getRecord(recipe.sessionId)?.mood ?? recipe.moodTags[0] ?? null
+  }
+
+  #createSession(recipe, servings = recipe.baseServings) {
     return {
       id: recipe.id,
       recipeId: recipe.id,
-      servings: recipe.baseServings,
-      mood: this.#database.moodSessions.getRecord(recipe.sessionId)?.mood ?? recipe.moodTags[0] ?? null,
+      servings,
+      mood: this.#getDefaultMood(recipe),
       stepId: null,
       stepIndex: 0,
       checkedIngredientIds: [],

@@ -1,4 +1,4 @@
-import { action, computed, makeObservable } from 'mobx'
+import { action, compareShallow, computed, makeObservable } from 'mobx'
 import { createTimestamp, sortByNewest } from '../../domain/time.js'
 import { JournalCalendarStore } from './JournalCalendarStore.js'
 
@@ -17,9 +17,10 @@ export class JournalStore {
     this.calendar = new JournalCalendarStore({ journalStore: this, recipeStore })
     makeObservable(this, {
       cookLogs: computed,
+      // Shallow comparison keeps an edit of a note from re-rendering every cover.
+      newestPhotoPathsByRecipeId: computed({ equals: compareShallow }),
       addCookLog: action,
       setRating: action,
-      setPhotoPath: action,
       deleteCookLog: action,
     })
   }
@@ -27,6 +28,19 @@ export class JournalStore {
   /** Newest first. */
   get cookLogs() {
     return sortByNewest(this.#database.cookLogs.records, 'finishedAt')
+  }
+
+  get newestPhotoPathsByRecipeId() {
+    const photoPaths = new Map()
+    for (const { recipeId, photoPath } of this.cookLogs) {
+      if (photoPath && !photoPaths.has(recipeId)) photoPaths.set(recipeId, photoPath)
+    }
+    return photoPaths
+  }
+
+  /** Returns the URI of the recipe's newest CookLog photo, or else of its own photo, or `null`. Needs an `observer`. */
+  getCoverUri(recipe) {
+    return this.#photoStore.getPhotoUri(this.newestPhotoPathsByRecipeId.get(recipe.id) ?? recipe.photoPath)
   }
 
   getCookLog(cookLogId) {
@@ -70,24 +84,11 @@ export class JournalStore {
     const cookLog = this.getCookLog(cookLogId)
     if (!cookLog || cookLog.rating === rating) return
     this.#database.cookLogs.updateRecord(cookLogId, { rating })
-
-    const newestRated = this.getRecipeCookLogs(cookLog.recipeId).find(other => other.rating > 0)
-    this.#database.recipes.updateRecord(cookLog.recipeId, { rating: newestRated?.rating ?? 0 })
+    this.#database.recipes.updateRecord(cookLog.recipeId, { rating: this.#getNewestRating(cookLog.recipeId) })
   }
 
-  /** A new photo becomes the recipe's cover. When `null` removes the cover, the newest remaining photo replaces it. */
   setPhotoPath(cookLogId, photoPath) {
-    const cookLog = this.getCookLog(cookLogId)
-    if (!cookLog || cookLog.photoPath === photoPath) return
     this.#database.cookLogs.updateRecord(cookLogId, { photoPath })
-
-    const { recipeId } = cookLog
-    if (photoPath) {
-      this.#database.recipes.updateRecord(recipeId, { photoPath })
-    } else if (this.#recipeStore.getRecipe(recipeId)?.photoPath === cookLog.photoPath) {
-      const newestWithPhoto = this.getRecipeCookLogs(recipeId).find(other => other.photoPath)
-      this.#database.recipes.updateRecord(recipeId, { photoPath: newestWithPhoto?.photoPath ?? null })
-    }
   }
 
   /** Opens the picker for `source`, 'camera' or 'library', and stores its photo. Rejects if either step fails. */
@@ -112,11 +113,14 @@ export class JournalStore {
     if (recipe && (recipe.status === 'saved') !== isSaved) this.#recipeStore.toggleSaved(recipe.id)
   }
 
-  /** Also takes the CookLog's rating and photo off its recipe. */
+  /** The recipe takes the rating of its newest remaining rated CookLog, and keeps its rating if there is none. */
   deleteCookLog(cookLogId) {
-    this.setRating(cookLogId, 0)
-    this.setPhotoPath(cookLogId, null)
+    const cookLog = this.getCookLog(cookLogId)
+    if (!cookLog) return
     this.#database.cookLogs.deleteRecord(cookLogId)
+
+    const rating = this.#getNewestRating(cookLog.recipeId)
+    if (cookLog.rating > 0 && rating > 0) this.#database.recipes.updateRecord(cookLog.recipeId, { rating })
   }
 
   repairReferences() {
@@ -128,5 +132,10 @@ export class JournalStore {
 
   handleErase() {
     this.calendar.clearSelection()
+  }
+
+  /** Returns 0 if no CookLog of the recipe is rated. */
+  #getNewestRating(recipeId) {
+    return this.getRecipeCookLogs(recipeId).find(cookLog => cookLog.rating > 0)?.rating ?? 0
   }
 }

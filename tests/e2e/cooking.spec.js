@@ -8,8 +8,9 @@ function countStoredRecords(page, keyPrefix) {
   return page.evaluate(prefix => Object.keys(localStorage).filter(key => key.startsWith(prefix)).length, keyPrefix)
 }
 
-test('a dish with two running timers resumes after a reload and finishes', async ({ app, page }) => {
+test('a dish with two running timers resumes after a reload and finishes offline', async ({ app, page }) => {
   await app.openSeeded({ recipes: [recipe] })
+  await app.setOnline(false)
   await app.tapControl('Cookbook', 'tab')
   await app.tapControl(new RegExp(recipe.title))
   await app.tapControl('Start cooking')
@@ -22,6 +23,8 @@ test('a dish with two running timers resumes after a reload and finishes', async
   await expect(app.getControl('Pause timer')).toBeVisible()
 
   await page.reload()
+  // A reload resets `navigator.onLine`.
+  await app.setOnline(false)
   await app.tapControl(`Resume ${recipe.title}`)
 
   await expect(app.getText('Step 4 of 5')).toBeVisible()

@@ -15,15 +15,14 @@ import { PressableScale } from '../core/PressableScale.js'
 import { TintGradient } from '../core/TintGradient.js'
 import { getSideIllustrations } from '../recipe/recipeAppearance.js'
 
-function TileCover({ recipe, mood }) {
-  const { photoStore } = useAppStore()
+function TileCover({ recipe, mood, photoUri }) {
   const [leftIllustration, rightIllustration] = getSideIllustrations(recipe)
   return (
     <View style={styles.cover}>
       {leftIllustration && <Illustration name={leftIllustration} size={28} style={styles.leftIllustration} />}
       {rightIllustration && <Illustration name={rightIllustration} size={24} style={styles.rightIllustration} />}
       <Illustration name={recipe.illustration} size={82} />
-      <Photo uri={photoStore.getPhotoUri(recipe.photoPath)} />
+      <Photo uri={photoUri} />
       {mood && <Illustration name={mood} size={22} style={styles.mood} />}
     </View>
   )
@@ -32,7 +31,7 @@ function TileCover({ recipe, mood }) {
 /** A cell of the Cookbook grid. It has the color of the mood filter, or else of the recipe's first mood tag. */
 export const RecipeTile = observer(function RecipeTile({ recipe }) {
   const navigation = useNavigation()
-  const { cookbookStore, preferencesStore } = useAppStore()
+  const { cookbookStore, journalStore, preferencesStore } = useAppStore()
   const isCompact = useIsCompact()
   const mood = cookbookStore.filters.mood ?? recipe.moodTags[0]
   const conflictingFoods = preferencesStore.findConflicts(recipe).map(({ food }) => food)
@@ -48,7 +47,7 @@ export const RecipeTile = observer(function RecipeTile({ recipe }) {
       style={styles.tile}
     >
       <TintGradient color={getMoodColor(mood)} />
-      <TileCover recipe={recipe} mood={mood} />
+      <TileCover recipe={recipe} mood={mood} photoUri={journalStore.getCoverUri(recipe)} />
       <View style={styles.texts}>
         <AppText variant='subtitle' numberOfLines={3} style={isCompact ? styles.compactTitle : styles.title}>
           {recipe.title}

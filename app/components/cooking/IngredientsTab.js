@@ -19,14 +19,14 @@ import { TimerChipRow } from '../timers/TimerChipRow.js'
 import { ChecklistRow } from './ChecklistRow.js'
 import { CookingHeader } from './CookingHeader.js'
 import { StopCookingButton } from './StopCookingButton.js'
-import { useIsVisible } from './useIsVisible.js'
+import { useIsScreenVisible } from './useIsScreenVisible.js'
 import { useSpeech } from './useSpeech.js'
 
 export const IngredientsTab = observer(function IngredientsTab(tabProps) {
   const { recipe, session, isSpeechOn } = tabProps
   const navigation = useNavigation()
   const { cookingStore, preferencesStore } = useAppStore()
-  const isVisible = useIsVisible()
+  const isVisible = useIsScreenVisible()
   const { ingredients } = recipe
   const { checkedIngredientIds, servings } = session
   const accent = getMoodColor(session.mood)

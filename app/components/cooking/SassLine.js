@@ -10,14 +10,14 @@ import { glassStyle, theme } from '../../style/theme.js'
 import { AppText } from '../core/AppText.js'
 import { Illustration } from '../core/Illustration.js'
 import { PressableScale } from '../core/PressableScale.js'
-import { useIsVisible } from './useIsVisible.js'
+import { useIsScreenVisible } from './useIsScreenVisible.js'
 
 /** Reports the time for which the current step is visible, and shows the chef's line once there is one. */
 export const SassLine = observer(function SassLine({ recipe, style }) {
   const { cookingStore } = useAppStore()
   const accent = useAccent()
   const isCompact = useIsCompact()
-  const isVisible = useIsVisible()
+  const isVisible = useIsScreenVisible()
   const line = cookingStore.getSassLine(recipe)
   useAnnouncement(line)
 

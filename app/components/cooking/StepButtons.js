@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useServices } from '../../context/ServicesContext.js'
@@ -12,12 +12,28 @@ import { GlassSheet } from '../core/GlassSheet.js'
 import { ScreenFooter } from '../core/Screen.js'
 import { useHasOversizedText } from './useHasOversizedText.js'
 
-function RunningTimersSheet({ isOpen, timerCount, onFinish, onClose }) {
+const DOUBLE_TAP_INTERVAL_MS = 400
+
+/** Returns whether `stepIndex` changed within the last `DOUBLE_TAP_INTERVAL_MS`. */
+function useHasStepJustChanged(stepIndex) {
+  const [debouncedIndex, setDebouncedIndex] = useState(stepIndex)
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedIndex(stepIndex), DOUBLE_TAP_INTERVAL_MS)
+    return () => clearTimeout(timeoutId)
+  }, [stepIndex])
+
+  return debouncedIndex !== stepIndex
+}
+
+function UnfinishedTimersSheet({ isOpen, timerCount, onFinish, onClose }) {
   const [title, pronoun] =
-    timerCount > 1 ? [`${timerCount} timers are still running`, 'them'] : ['A timer is still running', 'it']
+    timerCount > 1 ? [`${timerCount} timers still have time left`, 'them'] : ['A timer still has time left', 'it']
   return (
     <GlassSheet isOpen={isOpen} title={title} onClose={onClose}>
-      <AppText isMuted>If something is still on the heat, keep {pronoun} and you will hear when time is up.</AppText>
+      <AppText isMuted>
+        If something is still on the heat, keep {pronoun}. A running timer rings when time is up.
+      </AppText>
       <ActionButton
         label={`Keep ${pronoun} and finish`}
         icon='timer-outline'
@@ -40,7 +56,8 @@ export const StepButtons = observer(function StepButtons({ recipe, stepIndex, on
   const { haptics } = useServices()
   const hasIcons = !useHasOversizedText()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const runningTimerCount = timerStore.runningTimers.filter(timer => timer.recipeId === recipe.id).length
+  const unfinishedTimerCount = timerStore.getRecipeTimers(recipe.id).filter(timer => timer.state !== 'done').length
+  const hasStepJustChanged = useHasStepJustChanged(stepIndex)
   const isLastStep = stepIndex === recipe.steps.length - 1
 
   function finishSession(options) {
@@ -57,7 +74,7 @@ export const StepButtons = observer(function StepButtons({ recipe, stepIndex, on
 
   function handleNext() {
     if (!isLastStep) onSelect(stepIndex + 1)
-    else if (runningTimerCount > 0) setIsSheetOpen(true)
+    else if (unfinishedTimerCount > 0) setIsSheetOpen(true)
     else finishSession()
   }
 
@@ -73,12 +90,14 @@ export const StepButtons = observer(function StepButtons({ recipe, stepIndex, on
       <ActionButton
         label={isLastStep ? 'Finish' : 'Next step'}
         trailingIcon={hasIcons && (isLastStep ? 'check' : 'arrow-right')}
+        // The second tap of a double tap on "Next step" must not finish the session.
+        disabled={isLastStep && hasStepJustChanged}
         onPress={handleNext}
         style={styles.next}
       />
-      <RunningTimersSheet
+      <UnfinishedTimersSheet
         isOpen={isSheetOpen}
-        timerCount={runningTimerCount}
+        timerCount={unfinishedTimerCount}
         onFinish={finishSession}
         onClose={() => setIsSheetOpen(false)}
       />

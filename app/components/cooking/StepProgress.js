@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import StepIndicator from 'react-native-step-indicator'
 import { useAccent } from '../../context/AccentContext.js'
 import { applyAlpha, theme } from '../../style/theme.js'
+import { AdjustableView } from '../core/AdjustableView.js'
 import { AppText } from '../core/AppText.js'
 import { Icon } from '../core/Icon.js'
 import { PressableScale } from '../core/PressableScale.js'
@@ -22,8 +23,6 @@ const CELL_STYLES = {
   stepIndicatorUnFinishedColor: 'transparent',
 }
 
-const STATUS_LABELS = { finished: 'done', current: 'current', unfinished: 'to do' }
-
 function StepButton({ number, status, onPress }) {
   const accent = useAccent()
   const isCurrent = status === 'current'
@@ -33,7 +32,7 @@ function StepButton({ number, status, onPress }) {
   }
 
   return (
-    <PressableScale aria-label={`Step ${number}, ${STATUS_LABELS[status]}`} onPress={onPress} style={styles.cell}>
+    <PressableScale onPress={onPress} style={styles.cell}>
       <View style={[styles.disc, statusStyles[status]]}>
         {status === 'finished' ? (
           <Icon name='check' size={16} color={theme.colors.textOnAccent} />
@@ -57,8 +56,17 @@ export function StepProgress({ stepIndex, stepCount, onSelect }) {
   const firstIndex = Math.max(0, Math.min(stepIndex - Math.floor(visibleCount / 2), stepCount - visibleCount))
   if (stepCount === 1) return null
 
+  // The library wraps each cell in an accessible touchable without a label, which `AdjustableView` hides.
   return (
-    <View style={styles.container}>
+    <AdjustableView
+      label='Step'
+      value={stepIndex + 1}
+      valueText={`${stepIndex + 1} of ${stepCount}`}
+      min={1}
+      max={stepCount}
+      onChange={stepNumber => onSelect(stepNumber - 1)}
+      style={styles.container}
+    >
       <StepIndicator
         stepCount={visibleCount}
         currentPosition={stepIndex - firstIndex}
@@ -71,7 +79,7 @@ export function StepProgress({ stepIndex, stepCount, onSelect }) {
           />
         )}
       />
-    </View>
+    </AdjustableView>
   )
 }
 

@@ -18,14 +18,14 @@ import { StepButtons } from './StepButtons.js'
 import { StepPager } from './StepPager.js'
 import { StepProgress } from './StepProgress.js'
 import { useHasOversizedText } from './useHasOversizedText.js'
-import { useIsVisible } from './useIsVisible.js'
+import { useIsScreenVisible } from './useIsScreenVisible.js'
 import { useSpeech } from './useSpeech.js'
 
 export const StepsTab = observer(function StepsTab(tabProps) {
   const { recipe, session, isSpeechOn } = tabProps
   const { cookingStore, preferencesStore, timerStore } = useAppStore()
   const { haptics } = useServices()
-  const isVisible = useIsVisible()
+  const isVisible = useIsScreenVisible()
   const hasOversizedText = useHasOversizedText()
   const isCompact = useIsCompact()
   const isSassLineFixed = !hasOversizedText && !(isCompact && timerStore.activeTimers.length > 1)

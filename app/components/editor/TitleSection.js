@@ -12,8 +12,9 @@ import { WrappingField } from './WrappingField.js'
 
 /** The title, illustration and servings. */
 export const TitleSection = observer(function TitleSection({ form }) {
-  const { recipeStore } = useAppStore()
+  const { journalStore, recipeStore } = useAppStore()
   const { draft } = form
+  const recipe = recipeStore.getRecipe(draft.id)
 
   return (
     <>
@@ -29,7 +30,7 @@ export const TitleSection = observer(function TitleSection({ form }) {
           <IllustrationPicker
             illustration={getDraftIllustration(draft)}
             color={getMoodColor(draft.moodTags[0])}
-            hasPhoto={Boolean(recipeStore.getRecipe(draft.id)?.photoPath)}
+            hasPhoto={Boolean(recipe && journalStore.getCoverUri(recipe))}
             onChange={illustration => form.updateDraft({ illustration })}
           />
         </ScrollAnchor>

@@ -46,7 +46,7 @@ export function PickCard({ pick: { recipe, reason, moodTag }, mood, onSkip }) {
           entryDirection={0}
           revealProgress={revealProgress}
           onSwiped={handleSwiped}
-          onOpenRecipe={() => navigation.navigate(ROUTES.recipeDetail, { recipeId: recipe.id })}
+          onOpenRecipe={() => navigation.navigate(ROUTES.recipeDetail, { recipeId: recipe.id, mood })}
         />
       </CardStackFrame>
       <ScreenFooter isRow>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../context/AppStoreContext.js'
 import { useStartCooking } from '../../hooks/useStartCooking.js'
@@ -20,11 +21,12 @@ function RowAction(buttonProps) {
 }
 
 /** A liked recipe with its Save, Shop and Cook buttons. `onNavigate` is called before another screen opens. */
-export function LikedRecipeRow({ recipe, onNavigate }) {
+export const LikedRecipeRow = observer(function LikedRecipeRow({ recipe, onNavigate }) {
   const navigation = useNavigation()
-  const { photoStore, recipeStore, shoppingStore } = useAppStore()
+  const { cookingStore, journalStore, recipeStore, shoppingStore } = useAppStore()
   const startCooking = useStartCooking()
   const isSaved = recipe.status === 'saved'
+  const servings = cookingStore.getSession(recipe.id)?.servings ?? recipe.baseServings
 
   function openRecipe() {
     onNavigate?.()
@@ -41,7 +43,7 @@ export function LikedRecipeRow({ recipe, onNavigate }) {
       <PressableScale aria-label={`Open ${recipe.title}`} onPress={openRecipe} style={styles.summary}>
         <Thumbnail
           illustration={recipe.illustration}
-          photoUri={photoStore.getPhotoUri(recipe.photoPath)}
+          photoUri={journalStore.getCoverUri(recipe)}
           color={getRecipeAccent(recipe)}
         />
         <View style={styles.texts}>
@@ -65,13 +67,13 @@ export function LikedRecipeRow({ recipe, onNavigate }) {
           label='Shop'
           aria-label={`Shop for ${recipe.title}`}
           icon='basket-plus-outline'
-          onPress={() => shoppingStore.addRecipe(recipe, recipe.baseServings)}
+          onPress={() => shoppingStore.addRecipe(recipe, servings)}
         />
         <RowAction label='Cook' aria-label={`Cook ${recipe.title}`} icon='pot-steam-outline' onPress={cookRecipe} />
       </View>
     </Panel>
   )
-}
+})
 
 const styles = StyleSheet.create({
   panel: { padding: theme.spacing.md },

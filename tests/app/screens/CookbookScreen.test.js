@@ -3,6 +3,7 @@ import { getTopCardTitle, swipeLeft } from '../../support/deckActions.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { enterText, pressControl, renderApp } from '../../support/renderApp.js'
+import { readStoredRecords } from '../../support/storageFixtures.js'
 
 const ROTI = buildRecipeFixture({ title: 'Roti', moodTags: ['calm'] })
 const NAAN = buildRecipeFixture({ title: 'Naan', moodTags: ['sad'] })
@@ -10,8 +11,9 @@ const NAAN = buildRecipeFixture({ title: 'Naan', moodTags: ['sad'] })
 const queryButton = name => screen.queryByRole('button', { name })
 
 async function openCookbook(seed) {
-  await renderApp(createSeededServices({ recipes: [ROTI, NAAN], ...seed }))
+  const services = await renderApp(createSeededServices({ recipes: [ROTI, NAAN], ...seed }))
   await pressControl('Cookbook', 'tab')
+  return services
 }
 
 describe('Cookbook', () => {
@@ -79,6 +81,16 @@ describe('Pick for me', () => {
     await pressControl('Angry', 'radio')
 
     expect(screen.getByText('Not tagged angry, but worth a look')).toBeOnTheScreen()
+  })
+
+  test('cooks in the chosen mood', async () => {
+    const { storage } = await openCookbook()
+    await pressControl('Pick for me')
+    await pressControl('Angry', 'radio')
+
+    await pressControl('Cook this')
+
+    expect(readStoredRecords(storage, 'cookingSessions')).toMatchObject([{ mood: 'angry' }])
   })
 
   test('ends without teasing when sass is off', async () => {

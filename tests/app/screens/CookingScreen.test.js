@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { MINUTE_MS } from '../../../domain/time.js'
 import { renderCookingMode, setForeground } from '../../support/cookingActions.js'
 import { buildCookingSeed, buildTimerFixture } from '../../support/cookingFixtures.js'
+import { adjustControl } from '../../support/deckActions.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { advanceTime, pressControl } from '../../support/renderApp.js'
 import { readStoredRecords } from '../../support/storageFixtures.js'
@@ -104,6 +105,34 @@ test.each([
 
   expect(readStoredRecords(storage, 'cookLogs')).toHaveLength(1)
   expect(readStoredRecords(storage, 'timers')).toHaveLength(expectedCount)
+})
+
+test('Finish asks about a paused timer', async () => {
+  const { storage } = await renderStep(1, { timers: [buildTimerFixture(recipe, 1, 60, { state: 'paused' })] })
+
+  await pressControl('Finish')
+  await pressControl('Keep it and finish')
+
+  expect(readStoredRecords(storage, 'timers')).toMatchObject([{ state: 'paused' }])
+})
+
+test('Finish is disabled for 400 ms after the step changes', async () => {
+  await renderStep(0)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Next step' }))
+  await advanceTime(399)
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled()
+
+  await advanceTime(1)
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeEnabled()
+})
+
+test('a screen reader changes the step with one adjustable control', async () => {
+  await renderStep(0)
+
+  adjustControl('Step', 2)
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen()
 })
 
 describe('Vibe Tunes', () => {

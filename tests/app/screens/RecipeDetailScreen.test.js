@@ -80,3 +80,39 @@ test.each([
 
   expect(readStoredRecords(storage, 'recipes')).toHaveLength(expectedCount)
 })
+
+test.each([
+  ['Keep it', 'liked'],
+  ['Remove it', 'rejected'],
+])('answering "Remove from liked" with %j leaves the recipe %s', async (answer, expectedStatus) => {
+  const { storage } = await openRecipe()
+  await pressControl('Unsave')
+  await chooseMenuItem('Remove from liked')
+
+  await pressControl(answer)
+
+  expect(readStoredRecords(storage, 'recipes')).toMatchObject([{ status: expectedStatus }])
+})
+
+describe('with a CookingSession', () => {
+  test('the servings chosen in Cooking Mode replace those chosen before it', async () => {
+    await openRecipe({ baseServings: 2 })
+    await pressControl('More servings')
+    await pressControl('Start cooking')
+
+    await pressControl('More servings')
+    await pressControl('Minimise Cooking Mode')
+
+    expect(screen.getByText('Serves 4')).toBeOnTheScreen()
+  })
+
+  test('the stepper edits the session', async () => {
+    const { storage } = await openRecipe({ baseServings: 2 })
+    await pressControl('Start cooking')
+    await pressControl('Minimise Cooking Mode')
+
+    await pressControl('More servings')
+
+    expect(readStoredRecords(storage, 'cookingSessions')).toMatchObject([{ servings: 3 }])
+  })
+})

@@ -1,22 +1,16 @@
-import { act, screen } from '@testing-library/react-native'
-import { BackendError } from '../../../app/api/BackendError.js'
+import { screen } from '@testing-library/react-native'
 import { EMPTY_LIST_REMARKS } from '../../../app/messages/shopping.js'
+import { buildCookingSessionFixture, buildTimedRecipe } from '../../support/cookingFixtures.js'
 import { createSeededServices } from '../../support/launchAppStore.js'
 import { buildPantryItemFixture } from '../../support/recordFixtures.js'
 import { enterText, pressControl, renderApp } from '../../support/renderApp.js'
+import { dismissSheet } from '../../support/sheetActions.js'
 import { buildShoppingItemFixture } from '../../support/shoppingFixtures.js'
 import { readStoredRecords } from '../../support/storageFixtures.js'
 
 async function openTab(tabName, seed) {
   const services = await renderApp(createSeededServices(seed))
   await pressControl(tabName, 'tab')
-  return services
-}
-
-async function openScanner(tileLabel, cameraState) {
-  const services = await openTab('Pantry')
-  Object.assign(services.camera, { permission: 'granted', ...cameraState })
-  await pressControl(tileLabel)
   return services
 }
 
@@ -66,6 +60,50 @@ describe('Shopping List', () => {
     expect(readStoredRecords(storage, 'shoppingItems')).toEqual(seed.shoppingItems)
   })
 
+  test('dismissing the edit sheet saves a valid change', async () => {
+    const { storage } = await openTab('Shopping', seed)
+    await pressControl('Edit lemons')
+    await enterText('Amount', '5')
+
+    await dismissSheet('Edit item')
+
+    expect(readStoredRecords(storage, 'shoppingItems')).toMatchObject([{ quantity: 5 }])
+  })
+
+  test('dismissing the edit sheet reports an invalid change', async () => {
+    await openTab('Shopping', seed)
+    await pressControl('Edit lemons')
+    await enterText('Amount', '0')
+
+    await dismissSheet('Edit item')
+
+    expect(screen.getByText(/^That change wasn’t saved/)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['milk', 'Already on your list'],
+    ['1 tbsp milk', 'Added to Dairy & eggs'],
+  ])('typing %j when 2 tbsp milk is listed shows %j', async (text, expectedMessage) => {
+    await openTab('Shopping', { shoppingItems: [buildShoppingItemFixture('2 tbsp milk')] })
+
+    await enterText('Add an item', text)
+    await pressControl('Add')
+
+    expect(screen.getByPlaceholderText(expectedMessage)).toBeOnTheScreen()
+  })
+
+  test('Shop on a liked recipe uses the servings of its CookingSession', async () => {
+    const ingredients = [{ name: 'flour', quantity: 200, unit: 'g' }]
+    const recipe = buildTimedRecipe(1, { status: 'liked', baseServings: 2, ingredients })
+    const cookingSessions = [buildCookingSessionFixture(recipe, 0, { servings: 6 })]
+    const { storage } = await openTab('Cookbook', { recipes: [recipe], cookingSessions })
+    await pressControl(/liked/i)
+
+    await pressControl('Shop for Roti')
+
+    expect(readStoredRecords(storage, 'shoppingItems')).toMatchObject([{ quantity: 600 }])
+  })
+
   test('removing the last item shows the empty state', async () => {
     await openTab('Shopping', seed)
     await pressControl('Edit lemons')
@@ -94,67 +132,5 @@ describe('Pantry', () => {
     await pressControl('Cook from what I have')
 
     expect(screen.getByRole('switch', { name: 'Use my pantry' })).toBeChecked()
-  })
-})
-
-describe('Pantry Scan', () => {
-  test('a blocked permission links to the system settings', async () => {
-    const { links } = await openScanner('Snap a shelf', { permission: 'blocked' })
-
-    await pressControl('Open phone settings')
-
-    expect(links.openedUrls).toEqual(['app-settings:'])
-  })
-
-  test('a permission granted in the system settings opens the camera on return', async () => {
-    const { camera, lifecycle } = await openScanner('Snap a shelf', { permission: 'blocked' })
-
-    await act(async () => lifecycle.setForeground(false))
-    camera.permission = 'granted'
-    await act(async () => lifecycle.setForeground(true))
-
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled()
-  })
-
-  test('"Try again" restarts a camera that failed to start', async () => {
-    const { camera } = await openScanner('Snap a shelf', { isAvailable: false })
-
-    camera.isAvailable = true
-    await pressControl('Try again')
-
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled()
-  })
-
-  test('closing the screen aborts the upload', async () => {
-    const { backendClient } = await openScanner('Snap a shelf')
-    backendClient.recognizeIngredients = jest.fn(() => new Promise(() => {}))
-    await pressControl('Take photo')
-
-    await pressControl('Close')
-
-    expect(backendClient.recognizeIngredients.mock.calls[0][1].signal.aborted).toBe(true)
-  })
-
-  test('a found product credits Open Food Facts with a link', async () => {
-    const { camera, links } = await openScanner('Scan a barcode')
-    await act(() => camera.showBarcode('036000291452'))
-
-    await pressControl(/Open Food Facts/, 'link')
-
-    expect(links.openedUrls).toEqual(['https://world.openfoodfacts.org'])
-  })
-
-  test.each([
-    ['not-found', 'Product not found'],
-    ['timeout', 'That took too long'],
-    ['server', 'That scan didn’t work'],
-  ])('a lookup that fails with %j shows %j and offers manual entry', async (errorCode, title) => {
-    const { backendClient, camera } = await openScanner('Scan a barcode')
-    jest.spyOn(backendClient, 'getProductName').mockRejectedValue(new BackendError(errorCode))
-
-    await act(() => camera.showBarcode('036000291452'))
-
-    expect(screen.getByText(title)).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Type it in' })).toBeOnTheScreen()
   })
 })

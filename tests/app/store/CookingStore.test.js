@@ -34,6 +34,31 @@ describe('startSession', () => {
 
     expect(cookingStore.getSession(recipe.id)).toMatchObject({ servings: 5, stepId: thirdStep.id })
   })
+
+  test('ignores options.servings for an existing session', async () => {
+    await startCooking({ recipes: [recipe] }, { servings: 5 })
+
+    cookingStore.startSession(recipe.id, { servings: 2 })
+
+    expect(cookingStore.getSession(recipe.id).servings).toBe(5)
+  })
+
+  test.each([
+    { mood: 'happy', ageHours: 11, expected: 'happy' },
+    { mood: null, ageHours: 11, expected: 'tired' },
+    { mood: null, ageHours: 13, expected: 'angry' },
+  ])(
+    'uses $expected for options.mood $mood, $ageHours hours after a tired MoodSession',
+    async ({ mood, ageHours, expected }) => {
+      const getPastTimestamp = hours => new Date(Date.now() - hours * 60 * MINUTE_MS).toISOString()
+      const oldDeck = buildDeckSeed([recipe], { mood: 'angry', createdAt: getPastTimestamp(48) })
+      const currentDeck = buildDeckSeed([], { mood: 'tired', createdAt: getPastTimestamp(ageHours) })
+
+      await startCooking({ ...oldDeck, moodSessions: [...oldDeck.moodSessions, ...currentDeck.moodSessions] }, { mood })
+
+      expect(cookingStore.getSession(recipe.id).mood).toBe(expected)
+    },
+  )
 })
 
 test('each dish keeps its own progress across a restart', async () => {

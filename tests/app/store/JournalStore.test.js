@@ -1,3 +1,4 @@
+import { autorun } from 'mobx'
 import { yieldToEventLoop } from '../../../app/store/transfer/yieldToEventLoop.js'
 import { buildRecipeCookLog } from '../../support/journalFixtures.js'
 import { createSeededServices, launchAppStore, restartAppStore } from '../../support/launchAppStore.js'
@@ -13,6 +14,8 @@ let appStore, journalStore, services
 
 const getRecipe = () => appStore.recipeStore.getRecipe(recipe.id)
 const getPhotoPath = cookLogId => journalStore.getCookLog(cookLogId).photoPath
+
+const getCoverUri = () => journalStore.getCoverUri(getRecipe())
 
 async function listStoredPhotos() {
   await yieldToEventLoop()
@@ -39,6 +42,12 @@ describe('ratings', () => {
     expect(getRecipe().rating).toBe(2)
   })
 
+  test('deleting the only rated CookLog keeps the rating of the recipe', () => {
+    journalStore.setRating('newer', 4)
+    journalStore.deleteCookLog('newer')
+    expect(getRecipe().rating).toBe(4)
+  })
+
   test('deleting an unrated CookLog keeps an imported rating', () => {
     appStore.database.recipes.updateRecord(recipe.id, { rating: 5 })
     journalStore.deleteCookLog('newer')
@@ -61,10 +70,33 @@ describe('notes', () => {
 })
 
 describe('photos', () => {
-  test('a photo is stored under a relative path and becomes the cover', async () => {
+  test('a photo is stored under a relative path', async () => {
     await journalStore.attachPhoto('newer', 'library')
     expect(getPhotoPath('newer')).toMatch(/^photos\//)
-    expect(await listStoredPhotos()).toEqual([getRecipe().photoPath])
+    expect(await listStoredPhotos()).toEqual([getPhotoPath('newer')])
+  })
+
+  test('the cover is the photo of the newest CookLog that has one', async () => {
+    await journalStore.attachPhoto('newer', 'library')
+    await journalStore.attachPhoto('older', 'library')
+    expect(getCoverUri()).toContain(getPhotoPath('newer'))
+  })
+
+  test('an imported photo is the cover again after the CookLog with a photo is deleted', async () => {
+    services.files.writeDocument('photos/imported.jpg', new Uint8Array(1))
+    appStore.database.recipes.updateRecord(recipe.id, { photoPath: 'photos/imported.jpg' })
+    await journalStore.attachPhoto('newer', 'library')
+    journalStore.deleteCookLog('newer')
+    expect(getCoverUri()).toContain('photos/imported.jpg')
+    expect(await listStoredPhotos()).toEqual(['photos/imported.jpg'])
+  })
+
+  test('editing a note does not notify the observers of a cover', async () => {
+    await journalStore.attachPhoto('newer', 'library')
+    const readCoverUri = jest.fn(getCoverUri)
+    autorun(readCoverUri)
+    journalStore.setNote('newer', 'Hotter pan')
+    expect(readCoverUri).toHaveBeenCalledTimes(1)
   })
 
   test('the picked file is deleted', async () => {
@@ -100,7 +132,7 @@ describe('photos', () => {
     await journalStore.attachPhoto('older', 'library')
     await journalStore.attachPhoto('newer', 'library')
     journalStore.deleteCookLog('newer')
-    expect(getRecipe().photoPath).toBe(getPhotoPath('older'))
+    expect(getCoverUri()).toContain(getPhotoPath('older'))
   })
 
   test.each([

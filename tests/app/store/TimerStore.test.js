@@ -162,3 +162,14 @@ test('acknowledgeTimer deletes the timer of a finished dish', () => {
 
   expect(timerStore.getTimer(timerId)).toBeUndefined()
 })
+
+test('a timer that elapses in the background is done on return to the foreground', () => {
+  const { lifecycle } = appStore.services
+  startTimers(0)
+  lifecycle.setForeground(false)
+  jest.setSystemTime(Date.now() + 61_000)
+
+  lifecycle.setForeground(true)
+
+  expect(timerStore.getTimer(timerId).state).toBe('done')
+})
