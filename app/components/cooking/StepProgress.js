@@ -1,17 +1,15 @@
 import { useMemo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import StepIndicator from 'react-native-step-indicator'
 import { useAccent } from '../../context/AccentContext.js'
 import { applyAlpha, theme } from '../../style/theme.js'
-import { AdjustableView } from '../core/AdjustableView.js'
 import { AppText } from '../core/AppText.js'
 import { Icon } from '../core/Icon.js'
-import { PressableScale } from '../core/PressableScale.js'
 
 const CELL_SIZE = 48
 const MAX_VISIBLE_STEP_COUNT = 8
 
-// The library draws the connecting line and transparent cells of a touch target's size, which `StepButton` fills.
+// The library draws the connecting line and transparent cells of a touch target's size, each with a `ProgressDisc`.
 const CELL_STYLES = {
   stepIndicatorSize: CELL_SIZE,
   currentStepIndicatorSize: CELL_SIZE,
@@ -23,7 +21,7 @@ const CELL_STYLES = {
   stepIndicatorUnFinishedColor: 'transparent',
 }
 
-function StepButton({ number, status, onPress }) {
+function ProgressDisc({ number, status }) {
   const accent = useAccent()
   const isCurrent = status === 'current'
   const statusStyles = {
@@ -32,17 +30,15 @@ function StepButton({ number, status, onPress }) {
   }
 
   return (
-    <PressableScale onPress={onPress} style={styles.cell}>
-      <View style={[styles.disc, statusStyles[status]]}>
-        {status === 'finished' ? (
-          <Icon name='check' size={16} color={theme.colors.textOnAccent} />
-        ) : (
-          <AppText variant={isCurrent ? 'small' : 'caption'} isBold color={isCurrent ? accent : theme.colors.textMuted}>
-            {number}
-          </AppText>
-        )}
-      </View>
-    </PressableScale>
+    <View style={[styles.disc, statusStyles[status]]}>
+      {status === 'finished' ? (
+        <Icon name='check' size={16} color={theme.colors.textOnAccent} />
+      ) : (
+        <AppText variant={isCurrent ? 'small' : 'caption'} isBold color={isCurrent ? accent : theme.colors.textMuted}>
+          {number}
+        </AppText>
+      )}
+    </View>
   )
 }
 
@@ -56,36 +52,41 @@ export function StepProgress({ stepIndex, stepCount, onSelect }) {
   const firstIndex = Math.max(0, Math.min(stepIndex - Math.floor(visibleCount / 2), stepCount - visibleCount))
   if (stepCount === 1) return null
 
-  // The library wraps each cell in an accessible touchable without a label, which `AdjustableView` hides.
+  const visibleIndexes = Array.from({ length: visibleCount }, (_, position) => firstIndex + position)
+
+  // The library makes each cell a control without a label, so it only draws, beneath a row of buttons.
   return (
-    <AdjustableView
-      label='Step'
-      value={stepIndex + 1}
-      valueText={`${stepIndex + 1} of ${stepCount}`}
-      min={1}
-      max={stepCount}
-      onChange={stepNumber => onSelect(stepNumber - 1)}
-      style={styles.container}
-    >
-      <StepIndicator
-        stepCount={visibleCount}
-        currentPosition={stepIndex - firstIndex}
-        customStyles={customStyles}
-        renderStepIndicator={({ position, stepStatus }) => (
-          <StepButton
-            number={firstIndex + position + 1}
-            status={stepStatus}
-            onPress={() => onSelect(firstIndex + position)}
+    <View style={styles.container}>
+      <View aria-hidden inert>
+        <StepIndicator
+          stepCount={visibleCount}
+          currentPosition={stepIndex - firstIndex}
+          customStyles={customStyles}
+          renderStepIndicator={({ position, stepStatus }) => (
+            <ProgressDisc number={firstIndex + position + 1} status={stepStatus} />
+          )}
+        />
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.buttons]}>
+        {visibleIndexes.map(index => (
+          <Pressable
+            key={index}
+            role='button'
+            aria-label={index === stepIndex ? `Step ${index + 1}, current` : `Step ${index + 1}`}
+            onPress={() => onSelect(index)}
+            style={({ pressed }) => [styles.button, pressed && styles.pressedButton]}
           />
-        )}
-      />
-    </AdjustableView>
+        ))}
+      </View>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -theme.spacing.xs, marginBottom: 6, paddingHorizontal: theme.spacing.xs },
-  cell: { alignItems: 'center', justifyContent: 'center', width: CELL_SIZE, height: CELL_SIZE },
+  container: { marginTop: -theme.spacing.xs, marginBottom: 6, marginHorizontal: theme.spacing.xs },
+  buttons: { flexDirection: 'row', justifyContent: 'space-around' },
+  button: { width: CELL_SIZE, height: CELL_SIZE, borderRadius: theme.radius.round },
+  pressedButton: { backgroundColor: theme.colors.glassBorder },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { MINUTE_MS } from '../../../domain/time.js'
 import { renderCookingMode, setForeground } from '../../support/cookingActions.js'
 import { buildCookingSeed, buildTimerFixture } from '../../support/cookingFixtures.js'
-import { adjustControl } from '../../support/deckActions.js'
 import { buildRecipeFixture } from '../../support/recipeFixtures.js'
 import { advanceTime, pressControl } from '../../support/renderApp.js'
 import { readStoredRecords } from '../../support/storageFixtures.js'
@@ -127,10 +126,10 @@ test('Finish is disabled for 400 ms after the step changes', async () => {
   expect(screen.getByRole('button', { name: 'Finish' })).toBeEnabled()
 })
 
-test('a screen reader changes the step with one adjustable control', async () => {
+test('a disc of the step indicator opens its step', async () => {
   await renderStep(0)
 
-  adjustControl('Step', 2)
+  await pressControl('Step 2')
 
   expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen()
 })
