@@ -28,7 +28,7 @@ function forEachWord(recipe, callback) {
 }
 
 /**
- * Returns `{ searchRecipes }`, backed by an index that the first search builds and later searches update.
+ * Returns `{ indexRecipes, searchRecipes }`. Each search updates the index, and `indexRecipes` builds it in advance.
  * MiniSearch holds the distinct words, not the recipes, because it scores thousands of matches too slowly for typing.
  */
 export function createRecipeSearch() {
@@ -62,6 +62,8 @@ export function createRecipeSearch() {
     indexedRecipesById.set(recipe.id, recipe)
   }
 
+  const indexRecipes = recipes => recipes.forEach(indexRecipe)
+
   /** Returns a Map from the id of each recipe that matches `queryWord` to its best score. */
   function findMatches(queryWord) {
     const scoresById = new Map()
@@ -78,7 +80,7 @@ export function createRecipeSearch() {
   function searchRecipes(recipes, query) {
     const queryText = normalizeText(query)
     if (!queryText) return recipes
-    recipes.forEach(indexRecipe)
+    indexRecipes(recipes)
     let results = recipes.map(recipe => ({ recipe, score: 0 }))
     for (const queryWord of new Set(queryText.split(' '))) {
       const scoresById = findMatches(queryWord)
@@ -88,7 +90,7 @@ export function createRecipeSearch() {
     return results.sort((a, b) => b.score - a.score).map(({ recipe }) => recipe)
   }
 
-  return { searchRecipes }
+  return { indexRecipes, searchRecipes }
 }
 
 /** Returns the `recipes` tagged with `mood` (any mood if null) and with every one of `diets`. */

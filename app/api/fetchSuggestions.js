@@ -1,3 +1,4 @@
+import { getCatalogIndex } from '../../domain/foodText/catalogIndex.js'
 import { DECK_SIZE, MAX_ALLERGIES_LENGTH, MAX_REQUEST_LIST_LENGTH, MIN_DECK_SIZE } from '../../domain/limits.js'
 import { selectSuggestions } from '../../domain/suggestions.js'
 import { BackendError } from './BackendError.js'
@@ -15,7 +16,10 @@ function limitRequest(request) {
 
 async function fetchBatch(backendClient, request, { signal, savedTitles }) {
   try {
-    const candidates = await backendClient.requestRecipes(limitRequest(request), { signal })
+    const response = backendClient.requestRecipes(limitRequest(request), { signal })
+    // The first use builds the index, which is better done during the wait than when the deck arrives.
+    getCatalogIndex()
+    const candidates = await response
     const avoidTitles = [...request.avoidTitles, ...savedTitles]
     return { ...selectSuggestions(candidates, { ...request, avoidTitles }), failureCode: null }
   } catch (error) {

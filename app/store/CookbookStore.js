@@ -67,6 +67,11 @@ export class CookbookStore {
     return null
   }
 
+  /** Builds the search index, so that the first query does not wait for it. */
+  prepareSearch() {
+    this.#recipeSearch.indexRecipes(this.#recipeStore.savedRecipes)
+  }
+
   updateFilters(changes) {
     this.filters = { ...this.filters, ...changes }
   }

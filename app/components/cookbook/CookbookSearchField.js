@@ -45,6 +45,7 @@ export const CookbookSearchField = observer(function CookbookSearchField() {
       autoCorrect={false}
       returnKeyType='search'
       value={text}
+      onFocus={() => cookbookStore.prepareSearch()}
       onChangeText={changeText}
       style={styles.field}
     >
