@@ -25,6 +25,11 @@
     textarea {
       field-sizing: content;
     }
+    /* A phone keeps the layout of a covered screen. Without it, a list measures empty rows and renders them all. */
+    [aria-hidden='true'][style*='display: none'] {
+      display: flex !important;
+      visibility: hidden;
+    }
     * {
       scrollbar-width: none;
     }
