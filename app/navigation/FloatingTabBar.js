@@ -1,11 +1,14 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs'
+import { LinearGradient } from 'expo-linear-gradient'
 import { use } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { AppText } from '../components/core/AppText.js'
 import { BlurFill } from '../components/core/BlurFill.js'
 import { Icon } from '../components/core/Icon.js'
 import { PressableScale } from '../components/core/PressableScale.js'
-import { theme } from '../style/theme.js'
+import { applyAlpha, theme } from '../style/theme.js'
+
+const SCRIM_COLORS = [0, 0.9, 1].map(alpha => applyAlpha(theme.colors.background, alpha))
 
 /** iOS has no trait for the 'tab' role, and would read a tab as plain text. */
 export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' })
@@ -30,6 +33,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets, accent,
       onLayout={event => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, theme.spacing.md) }]}
     >
+      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
       {children}
       <View role='tablist' style={styles.bar}>
         <BlurFill />
@@ -67,6 +71,15 @@ const styles = StyleSheet.create({
     left: theme.spacing.lg,
     gap: theme.spacing.sm,
     pointerEvents: 'box-none',
+  },
+  // Fades out the list that scrolls beneath the bar.
+  scrim: {
+    position: 'absolute',
+    right: -theme.spacing.lg,
+    bottom: 0,
+    left: -theme.spacing.lg,
+    height: 76,
+    pointerEvents: 'none',
   },
   bar: {
     flexDirection: 'row',

@@ -129,7 +129,6 @@ export const ILLUSTRATION_SOURCES = {
   sulking: require('@lobehub/fluent-emoji-3d/assets/1f624.webp'),
   smirking: require('@lobehub/fluent-emoji-3d/assets/1f60f.webp'),
   monocle: require('@lobehub/fluent-emoji-3d/assets/1f9d0.webp'),
-  hugging: require('@lobehub/fluent-emoji-3d/assets/1f917.webp'),
   plate: require('@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp'),
   book: require('@lobehub/fluent-emoji-3d/assets/1f4d6.webp'),
   notebook: require('@lobehub/fluent-emoji-3d/assets/1f4d4.webp'),

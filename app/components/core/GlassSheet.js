@@ -163,7 +163,6 @@ const styles = StyleSheet.create({
   titles: {
     justifyContent: 'center',
     minHeight: theme.sizes.touchTarget,
-    marginBottom: -theme.spacing.xs,
     paddingRight: theme.spacing.xxl,
   },
   closeButton: { position: 'absolute', top: 0, right: -theme.spacing.md },

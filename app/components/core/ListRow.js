@@ -26,7 +26,7 @@ export function ListRow({
       {...pressableProps}
     >
       {icon && <Icon name={icon} color={color} />}
-      <View style={styles.labels}>
+      <View style={description ? styles.describedLabel : styles.label}>
         <AppText color={color}>{label}</AppText>
         {Boolean(description) && (
           <AppText variant='small' isMuted>
@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: theme.spacing.sm,
   },
-  labels: { flex: 1 },
-  value: { maxWidth: '45%', marginRight: -theme.spacing.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
+  describedLabel: { flex: 1 },
+  // The value is truncated before the label wraps.
+  value: { flexShrink: 1000, maxWidth: '45%', marginRight: -theme.spacing.sm },
 })

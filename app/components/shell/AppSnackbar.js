@@ -32,6 +32,6 @@ export const AppSnackbar = observer(function AppSnackbar() {
 })
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: theme.spacing.lg },
+  snackbar: { marginHorizontal: theme.spacing.xl, borderColor: theme.colors.outline, borderWidth: 1 },
   action: { minHeight: theme.sizes.touchTarget },
 })
