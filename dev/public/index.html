@@ -16,7 +16,7 @@
     #root {
       display: flex;
       height: 100%;
-      max-width: 480px;
+      max-width: 430px;
       margin: 0 auto;
       overflow: hidden;
       background: #141110;
@@ -35,6 +35,10 @@
     }
   </style>
   <div id="root"></div>
+  <script>
+    // On a desktop the app's window is the phone-sized column, not the browser's.
+    Object.defineProperty(visualViewport, 'width', { get: () => document.getElementById('root').clientWidth })
+  </script>
   <!-- The optional closing body tag is omitted, because Expo injects the production entry point at that tag. -->
   <script src="/dev/preview.bundle?platform=web&dev=true" defer></script>
 </html>
