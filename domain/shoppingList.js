@@ -20,7 +20,7 @@ const getUnitKey = item => normalizeUnit(item.unit).toLowerCase() || splitTraili
 const haveSameUnit = (item, addition) => getUnitKey(item) === getUnitKey(addition)
 
 /** Returns whether `addition` can join the row `item`. A checked row is already bought, and takes nothing. */
-export function canMergeItems(item, addition) {
+function canMergeItems(item, addition) {
   if (item.checked || getFoodKey(item.name) !== getFoodKey(addition.name)) return false
   return item.quantity === null || addition.quantity === null || haveSameUnit(item, addition)
 }

@@ -45,7 +45,7 @@ export function readSpelledQuantity(text) {
 }
 
 /** Reads a unit. `unit` is its entry in the unit table. */
-export function readUnit(text) {
+function readUnit(text) {
   const [match, spelling] = text.match(UNIT_WORD) ?? []
   const unit = match && findUnit(spelling)
   return unit && !isFoodName(text) ? { unit, rest: text.slice(match.length).trim() } : null
