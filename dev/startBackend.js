@@ -40,7 +40,7 @@ export async function startBackend({ host = '127.0.0.1', port = 0, environment =
   const stubProducts = environment.PRODUCT_API_URL ? null : await startStubProductServer(stubOptions.products)
   let backend
 
-  async function close() {
+  async function closeServers() {
     backend?.server.closeAllConnections()
     await backend?.close()
     await Promise.all([stubModel?.close(), stubProducts?.close()])
@@ -55,9 +55,9 @@ export async function startBackend({ host = '127.0.0.1', port = 0, environment =
       ...omitEmptyVariables(environment),
     })
     backend = await buildServer(config, { logStream })
-    return { url: await backend.listen({ host, port }), stubModel, stubProducts, close }
+    return { url: await backend.listen({ host, port }), stubModel, stubProducts, close: closeServers }
   } catch (error) {
-    await close()
+    await closeServers()
     throw error
   }
 }

@@ -9,7 +9,7 @@ const INPUT_CHUNK_BYTES = 16_384
 const MIN_GZIP_BYTES = 18
 
 /** Streams `bytes`, because fflate's one-call functions cut off data that exceeds its declared size without an error. */
-function decompress(Decompressor, bytes, declaredSize) {
+function decompressBytes(Decompressor, bytes, declaredSize) {
   const code = IMPORT_ERROR_CODES.expandedTooLarge
   assertWithinLimit({ name: 'declaredSize', value: declaredSize, limit: MAX_ENTRY_BYTES, code })
 
@@ -36,7 +36,7 @@ function decompress(Decompressor, bytes, declaredSize) {
 
 /** @throws {ImportError} `expandedTooLarge`, or `corrupt` unless `bytes` expands to exactly `declaredSize`. */
 export function expandDeflate(bytes, declaredSize) {
-  return decompress(Inflate, bytes, declaredSize)
+  return decompressBytes(Inflate, bytes, declaredSize)
 }
 
 export function isGzip(bytes) {
@@ -58,5 +58,5 @@ export function getGzipSize(bytes) {
 
 /** @throws {ImportError} `expandedTooLarge`, or `corrupt` unless `bytes` expands to exactly its declared size. */
 export function expandGzip(bytes) {
-  return decompress(Gunzip, bytes, getGzipSize(bytes))
+  return decompressBytes(Gunzip, bytes, getGzipSize(bytes))
 }
