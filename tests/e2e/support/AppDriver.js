@@ -1,6 +1,7 @@
 import { buildStorageEntries } from '../../support/storageFixtures.js'
 
 const DRAG_STEP_COUNT = 10
+const DRAG_REST_MS = 200
 const LAYOUT_SETTLE_MS = 500
 
 /** Operates the preview as a user does: by touch, and by the roles and names that a screen reader sees. */
@@ -64,7 +65,9 @@ export class AppDriver {
     }
   }
 
+  /** The finger rests before it lifts. Otherwise Chromium starts a fling, and spends the next tap on stopping it. */
   async endDrag() {
+    await this.page.waitForTimeout(DRAG_REST_MS)
     await this.#dispatchTouch('touchEnd', [])
   }
 
