@@ -30,6 +30,8 @@ const createPlatformProject = platform => ({
 
 export default {
   testTimeout: 60_000,
+  // Each screen suite leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       displayName: 'node',
