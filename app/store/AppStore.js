@@ -25,7 +25,7 @@ import { TimerStore } from './TimerStore.js'
  * from this object in its constructor, so it can depend only on the stores above it. It may implement:
  *
  * - `handleLaunch()`: called once, after the records are loaded.
- * - `repairReferences()`: called before and after launch, and after a recipe is edited, deleted or restored.
+ * - `repairReferences()`: called before `handleLaunch`, and after a recipe is edited, deleted or restored.
  * - `handleErase()`: called before all records are deleted. Stops running work and resets unstored state.
  */
 export class AppStore {
@@ -73,10 +73,9 @@ export class AppStore {
     try {
       const { invalidRecordCount } = await this.database.loadRecords()
       runInAction(() => {
+        this.recipeStore.purgeExpiredSuggestions()
         this.repairReferences()
         this.#featureStores.forEach(store => store.handleLaunch?.())
-        // Launch purges expired suggestions.
-        this.repairReferences()
         this.invalidRecordCount = invalidRecordCount
         this.loadStatus = 'ready'
       })

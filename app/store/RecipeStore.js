@@ -40,7 +40,7 @@ export class RecipeStore {
     this.setStatus(recipeId, this.getRecipe(recipeId)?.status === 'saved' ? 'liked' : 'saved')
   }
 
-  handleLaunch() {
+  purgeExpiredSuggestions() {
     const now = Date.now()
     for (const recipe of this.recipes) {
       if (isExpiredSuggestion(recipe, now)) this.#collection.deleteRecord(recipe.id)
