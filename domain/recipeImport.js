@@ -6,6 +6,7 @@ import { convertDraft } from './import/convertDraft.js'
 import { createFileDocument, listArchiveDocuments } from './import/documents.js'
 import { SKIP_REASONS } from './import/skipReasons.js'
 import { IMPORT_ERROR_CODES, ImportError } from './importError.js'
+import { createTimestamp } from './time.js'
 
 const { expandedTooLarge, foreignFile, tooManyEntries } = IMPORT_ERROR_CODES
 
@@ -61,7 +62,7 @@ function convertSourceRecipe(sourceRecipe, document, timestamp) {
  *   `backupFile`, from the first iteration. `expandedTooLarge` and `tooManyEntries` can also come from a later one,
  *   because gzip sizes and recipe counts are known only when their entry is read.
  */
-export function* parseRecipeFile(fileName, bytes, { timestamp = new Date().toISOString() } = {}) {
+export function* parseRecipeFile(fileName, bytes, { timestamp = createTimestamp() } = {}) {
   const isArchive = isZip(bytes)
   const documents = isArchive ? listArchiveDocuments(bytes) : [createFileDocument(fileName, bytes)]
   const readDocument = isArchive ? readArchiveDocument : readFileDocument

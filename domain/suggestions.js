@@ -37,8 +37,10 @@ export function selectSuggestions(candidates, { mood, allergies, diets, avoidTit
 
   for (const candidate of candidates) {
     const { data: recipe } = recipeSchema.safeParse(candidate)
-    if (!recipe || seenTitleKeys.has(normalizeText(recipe.title))) continue
-    seenTitleKeys.add(normalizeText(recipe.title))
+    if (!recipe) continue
+    const titleKey = normalizeText(recipe.title)
+    if (seenTitleKeys.has(titleKey)) continue
+    seenTitleKeys.add(titleKey)
 
     const [conflict] = findConflicts(recipe, { allergies, diets })
     if (conflict) {

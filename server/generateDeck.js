@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { createRecipe } from '../domain/createRecipe.js'
 import { DECK_SIZE } from '../domain/limits.js'
 import { normalizeText } from '../domain/text.js'
+import { createTimestamp } from '../domain/time.js'
 import { HttpError } from './HttpError.js'
 import { parseRecipeOutput } from './modelOutput/parseRecipeOutput.js'
 import { drawDeckHints } from './prompts/drawDeckHints.js'
@@ -20,7 +21,7 @@ function groupDeckIndexes(groupSize) {
 function createSuggestion(content, mood) {
   return createRecipe(
     { ...content, source: 'ai', status: 'suggested', moodTags: [mood] },
-    { createId: randomUUID, timestamp: new Date().toISOString() },
+    { createId: randomUUID, timestamp: createTimestamp() },
   )
 }
 
